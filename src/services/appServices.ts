@@ -61,8 +61,12 @@ export interface SharedFile {
 }
 
 export interface FileSharing {
-  /** Writes `file` as UTF-8 to a temporary path and opens the share sheet. */
+  /**
+   * Writes `file` as UTF-8 to a temporary path and opens the share sheet. Android also resolves
+   * `cancelled` when the receiving app sets no activity result.
+   */
   shareFile(file: SharedFile): Promise<'shared' | 'cancelled'>;
+  /** Call at launch: on Android the receiving app can read a file after `shareFile` resolves. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
@@ -76,6 +80,7 @@ export interface LocalNotification {
 }
 
 export interface Notifications {
+  /** Android has no `undetermined`: from Android 13 it resolves `denied` before the first request. */
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   displayNotification(notification: LocalNotification): Promise<void>;

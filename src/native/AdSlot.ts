@@ -1,0 +1,4 @@
+/** No ad network is integrated; see docs/release.md. */
+export function AdSlot(): null {
+  return null;
+}
