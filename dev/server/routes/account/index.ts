@@ -1,0 +1,3 @@
+import type { RouteApp } from '../../http/context';
+
+export const accountRouteApps: RouteApp[] = [];

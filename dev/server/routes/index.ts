@@ -1,0 +1,28 @@
+import type { RouteApp } from '../http/context';
+import { accountRouteApps } from './account';
+import { coreRouteApps } from './core';
+import { domainRouteApps } from './domain';
+import { networkingRouteApps } from './networking';
+import { performanceRouteApps } from './performance';
+import { rulesRouteApps } from './rules';
+import { securityRouteApps } from './security';
+import { storageRouteApps } from './storage';
+import { trafficRouteApps } from './traffic';
+import { workersRouteApps } from './workers';
+import { zeroTrustRouteApps } from './zeroTrust';
+
+// The first matching route answers. Core routes are last, so that a category's literal path
+// (`/dns_records/export`) precedes a core template (`/dns_records/:recordId`).
+export const routeApps: RouteApp[] = [
+  ...accountRouteApps,
+  ...domainRouteApps,
+  ...networkingRouteApps,
+  ...performanceRouteApps,
+  ...rulesRouteApps,
+  ...securityRouteApps,
+  ...storageRouteApps,
+  ...trafficRouteApps,
+  ...workersRouteApps,
+  ...zeroTrustRouteApps,
+  ...coreRouteApps,
+];
