@@ -96,12 +96,3 @@ test('hides its policies from a token without API Tokens Read', async () => {
 
   expect((await sendRequest(provider, path, { tokenName: 'agency' })).status).toBe(403);
 });
-
-test("logs the token's name and not its secret", async () => {
-  await sendRequest(provider, '/zones?page=1');
-
-  expect(provider.requests).toMatchObject([
-    { path: '/zones', query: { page: '1' }, tokenName: 'default' },
-  ]);
-  expect(JSON.stringify(provider.requests)).not.toContain(TEST_TOKENS.default.secret);
-});

@@ -8,6 +8,11 @@ function getMediaType(message: Request | Response): string | undefined {
   return message.headers.get('Content-Type')?.split(';')[0];
 }
 
+// Under Jest, `message.json()` creates objects of another realm, which fail `toStrictEqual`.
+async function readJson(message: Request | Response): Promise<unknown> {
+  return JSON.parse(await message.text());
+}
+
 async function readFormFields(message: Request | Response): Promise<Record<string, string>> {
   const fields: Record<string, string> = {};
   for (const [name, value] of await message.formData()) {
@@ -21,7 +26,7 @@ async function readBody(message: Request | Response): Promise<unknown> {
   const readText = async (): Promise<unknown> => (await message.clone().text()) || undefined;
   switch (getMediaType(message)) {
     case 'application/json':
-      return message.clone().json().catch(readText);
+      return readJson(message.clone()).catch(readText);
     case 'multipart/form-data':
       return readFormFields(message.clone()).catch(readText);
     default:

@@ -1,7 +1,9 @@
 import type { RouteApp } from '../http/context';
 import { accountRouteApps } from './account';
 import { coreRouteApps } from './core';
+import { dnsRouteApps } from './dns';
 import { domainRouteApps } from './domain';
+import { graphqlRoutes } from './graphql/graphql';
 import { networkingRouteApps } from './networking';
 import { performanceRouteApps } from './performance';
 import { rulesRouteApps } from './rules';
@@ -11,8 +13,8 @@ import { trafficRouteApps } from './traffic';
 import { workersRouteApps } from './workers';
 import { zeroTrustRouteApps } from './zeroTrust';
 
-// The first matching route answers. Core routes are last, so that a category's literal path
-// (`/dns_records/export`) precedes a core template (`/dns_records/:recordId`).
+// The first matching route answers. Categories are first, so that their literal paths
+// (`/dns_records/export`) precede a core template (`/dns_records/:recordId`).
 export const routeApps: RouteApp[] = [
   ...accountRouteApps,
   ...domainRouteApps,
@@ -25,4 +27,6 @@ export const routeApps: RouteApp[] = [
   ...workersRouteApps,
   ...zeroTrustRouteApps,
   ...coreRouteApps,
+  ...dnsRouteApps,
+  graphqlRoutes,
 ];

@@ -1,5 +1,6 @@
 import type { RouteApp } from '../../http/context';
 import { accountRoutes } from './accounts';
+import { activationCheckRoutes } from './activationCheck';
 import { purgeRoutes } from './purge';
 import { tokenDetailRoutes } from './tokenDetails';
 import { zoneRoutes } from './zones';
@@ -7,6 +8,7 @@ import { zoneSettingRoutes } from './zoneSettings';
 
 export const coreRouteApps: RouteApp[] = [
   accountRoutes,
+  activationCheckRoutes,
   purgeRoutes,
   tokenDetailRoutes,
   zoneRoutes,

@@ -1,0 +1,4 @@
+import type { RouteApp } from '../../http/context';
+import { dnsRecordRoutes } from './dnsRecords';
+
+export const dnsRouteApps: RouteApp[] = [dnsRecordRoutes];
