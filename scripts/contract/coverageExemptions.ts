@@ -1,0 +1,5 @@
+/** Schema operations that no test has to exercise, each with its reason. */
+export const COVERAGE_EXEMPTIONS: Record<string, string> = {
+  'PUT /zones/{zone_id}/dns_records/{dns_record_id}':
+    'The app updates with PATCH, because PUT resets the fields that its body omits.',
+};
