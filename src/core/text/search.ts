@@ -1,0 +1,17 @@
+import { removeInvisibleCharacters } from './invisibleCharacters';
+
+/** Keeps the items whose text contains every word of `searchText`, in any letter case. */
+export function filterBySearchText<Item>(
+  items: readonly Item[],
+  searchText: string,
+  getText: (item: Item) => string,
+): readonly Item[] {
+  const words = removeInvisibleCharacters(searchText).toLowerCase().split(/\s+/).filter(Boolean);
+  if (words.length === 0) {
+    return items;
+  }
+  return items.filter(item => {
+    const text = getText(item).toLowerCase();
+    return words.every(word => text.includes(word));
+  });
+}

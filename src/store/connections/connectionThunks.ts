@@ -1,0 +1,61 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { removeConnectionCaches } from '../persistence/cacheStorage';
+import { providerApi } from '../queries/providerApi';
+import type { AppThunk } from '../storeTypes';
+import { inventoryQuery } from '../zones/inventoryQuery';
+import { connectionAdded, connectionRemoved, selectConnection, tokenReplaced } from './connectionsSlice';
+import type { UsableToken } from './inspectToken';
+
+/** Rejects, and saves nothing, when the token cannot be stored. */
+export function addConnection(label: string, { token, identity, inventory }: UsableToken): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const connectionId = nanoid();
+    const tokenRef = nanoid();
+    await services.tokenStorage.setToken(tokenRef, token);
+    await dispatch(inventoryQuery.setData({ connectionId }, inventory));
+    dispatch(
+      connectionAdded({
+        ...identity,
+        id: connectionId,
+        label,
+        tokenRef,
+        tokenStatus: 'active',
+        createdAt: new Date(services.clock.getTime()).toISOString(),
+        lastAccountId: null,
+        manualZones: [],
+      }),
+    );
+  };
+}
+
+/** Keeps the connection, its saved purges and its history. Data read with the old token is dropped. */
+export function replaceToken(connectionId: string, { token, identity, inventory }: UsableToken): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, storage }) => {
+    const connection = selectConnection(getState(), connectionId);
+    if (connection === undefined) {
+      return;
+    }
+    const tokenRef = nanoid();
+    await services.tokenStorage.setToken(tokenRef, token);
+    await removeConnectionCaches(storage, connectionId);
+    dispatch(tokenReplaced({ ...identity, connectionId, tokenRef }));
+    dispatch(providerApi.util.resetApiState());
+    await dispatch(inventoryQuery.setData({ connectionId }, inventory));
+    await services.tokenStorage.deleteToken(connection.tokenRef);
+  };
+}
+
+/** Rejects, and keeps the connection, when its token cannot be deleted. */
+export function removeConnection(connectionId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, storage }) => {
+    const connection = selectConnection(getState(), connectionId);
+    if (connection === undefined) {
+      return;
+    }
+    await services.tokenStorage.deleteToken(connection.tokenRef);
+    dispatch(connectionRemoved({ connectionId }));
+    dispatch(providerApi.util.resetApiState());
+    await removeConnectionCaches(storage, connectionId);
+  };
+}

@@ -1,0 +1,33 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { activitySlice } from './activity/activitySlice';
+import { connectionsSlice } from './connections/connectionsSlice';
+import { connectivitySlice } from './connectivity/connectivitySlice';
+import { entitlementSlice } from './entitlement/entitlementSlice';
+import { listFiltersSlice } from './listFilters/listFiltersSlice';
+import { lockSlice } from './lock/lockSlice';
+import { navigationRequestSlice } from './navigation/navigationRequestSlice';
+import { permissionsSlice } from './permissions/permissionsSlice';
+import { storageStatusSlice } from './persistence/storageStatusSlice';
+import { pinsSlice } from './pins/pinsSlice';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { providerApi } from './queries/providerApi';
+import { snapshotsSlice } from './queries/snapshotsSlice';
+import { zoneChoicesSlice } from './zones/zoneChoicesSlice';
+
+export const rootReducer = combineSlices(
+  activitySlice,
+  connectionsSlice,
+  connectivitySlice,
+  entitlementSlice,
+  listFiltersSlice,
+  lockSlice,
+  navigationRequestSlice,
+  permissionsSlice,
+  pinsSlice,
+  preferencesSlice,
+  providerApi,
+  snapshotsSlice,
+  storageStatusSlice,
+  zoneChoicesSlice,
+);
