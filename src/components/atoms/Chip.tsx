@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { Icon, type LucideIcon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip a radio button. Without it the chip is a plain button. */
+  isSelected?: boolean;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  accessibilityLabel?: string;
+}
+
+export function Chip({ label, onPress, isSelected, icon, trailingIcon, accessibilityLabel = label }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'background' : 'textMuted';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon icon={icon} size="medium" color={color} />}
+        <Text variant="secondary" color={color} isStrong numberOfLines={1}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size="small" color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  target: { flexShrink: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs + spacing.xxs,
+    minHeight: sizes.chip,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.text, borderColor: colors.text },
+}));

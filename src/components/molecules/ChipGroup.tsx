@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Chip } from '../atoms/Chip';
+import type { Option, OptionValue } from './option';
+
+interface ChipGroupProps<Value extends OptionValue> {
+  /** Read by screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** `scroll` extends into the screen margins. */
+  layout?: 'scroll' | 'wrap';
+}
+
+export function ChipGroup<Value extends OptionValue>({ label, options, value, onChange, layout = 'scroll' }: ChipGroupProps<Value>): ReactElement {
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.chips, styles[layout]]}>
+      {options.map(option => (
+        <Chip key={option.value} label={option.label} icon={option.icon} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+      ))}
+    </View>
+  );
+  if (layout === 'wrap') {
+    return chips;
+  }
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+      {chips}
+    </ScrollView>
+  );
+}
+
+// The negative vertical margins offset the part of each touch target that is outside its chip.
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', columnGap: spacing.xs + spacing.xxs },
+  wrap: { flexWrap: 'wrap', marginVertical: -spacing.xs },
+  scroll: { paddingHorizontal: spacing.screen },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen, marginVertical: -spacing.xs },
+});

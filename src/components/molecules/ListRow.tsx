@@ -1,0 +1,107 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, sizes, spacing, type ColorName, type Tone } from '../../theme';
+import { Badge, type Status } from '../atoms/Badge';
+import { Icon, type LucideIcon } from '../atoms/Icon';
+import { IconTile } from '../atoms/IconTile';
+import { VStack } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+import { Touchable, type TouchableProps } from '../atoms/Touchable';
+
+export interface ListRowProps {
+  title: string;
+  titleVariant?: 'body' | 'mono';
+  titleColor?: ColorName;
+  subtitle?: string;
+  subtitleVariant?: 'secondary' | 'mono';
+  subtitleColor?: ColorName;
+  /** Truncates the title and the subtitle. By default both wrap in full. */
+  maxLineCount?: number;
+  icon?: LucideIcon;
+  iconTone?: Tone;
+  status?: Status;
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the row. */
+  trailing?: ReactNode;
+  /** A control of its own, beside the row's touch target. */
+  control?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to whether `onPress` is set. */
+  hasChevron?: boolean;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  touchableProps?: TouchableProps;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'body',
+  titleColor = 'text',
+  subtitle,
+  subtitleVariant = 'secondary',
+  subtitleColor = 'textMuted',
+  maxLineCount,
+  icon,
+  iconTone,
+  status,
+  leading,
+  trailing,
+  control,
+  onPress,
+  hasChevron = onPress !== undefined,
+  isSelected,
+  isDisabled,
+  touchableProps,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const contentStyle = [styles.content, Boolean(control) && styles.contentBesideControl];
+  const content = (
+    <>
+      {leading}
+      {icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : iconTone} />}
+      <VStack gap="none" isFlexible>
+        <Text variant={titleVariant} color={isDisabled ? 'textSubtle' : titleColor} isStrong numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant={subtitleVariant} color={subtitleColor} numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </VStack>
+      {trailing}
+      {status && <Badge {...status} hasDot />}
+      {hasChevron && !isDisabled && <Icon icon={ChevronRight} size="medium" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      {onPress ? (
+        <Touchable {...touchableProps} disabled={isDisabled} onPress={() => onPress()} style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={contentStyle}>{content}</View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: colors.accentTint },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  contentBesideControl: { paddingRight: spacing.xs },
+  control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+}));

@@ -1,0 +1,78 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getTranslator } from '../../i18n';
+import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { Text } from '../atoms/Text';
+import { useWindowLayout } from './layout';
+
+const t = getTranslator('common');
+
+export interface SheetPanelProps {
+  /** Called by the backdrop, the drag handle and Android's back button. */
+  onClose: () => void;
+  title?: string;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** Set it to `false` when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+/** The content of a sheet: at the bottom edge on a phone, and centered on a tablet. */
+export function SheetPanel({ onClose, title, footer, isScrollable = true, children }: PropsWithChildren<SheetPanelProps>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isTwoPane: isCentered } = useWindowLayout();
+  const dragGesture = usePanGesture({
+    runOnJS: true,
+    onDeactivate: event => {
+      if (event.translationY > sizes.touchTarget) {
+        onClose();
+      }
+    },
+  });
+  // Inside a pane above the tab bar `insets.bottom` is 0, but a sheet reaches the window's edge.
+  const paddingBottom = Math.max(insets.bottom, spacing.xxl);
+  return (
+    <GestureHandlerRootView>
+      <Pressable role="button" aria-label={t('dismiss')} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.window, isCentered && styles.centeredWindow, { marginTop: insets.top + spacing.sm }]}>
+        <View onAccessibilityEscape={onClose} style={[styles.panel, isCentered ? styles.centeredPanel : { paddingBottom }]}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              {!isCentered && <View style={styles.handle} />}
+              {title !== undefined && (
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              )}
+            </View>
+          </GestureDetector>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.body} contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.body, styles.content]}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  window: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centeredWindow: { justifyContent: 'center', alignItems: 'center', marginBottom: spacing.xl },
+  panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.border}` },
+  centeredPanel: { width: sizes.dialog, maxHeight: sizes.dialogHeight, paddingTop: spacing.xs, paddingBottom: spacing.screen, borderRadius: radius.sheet },
+  header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.sm + spacing.xxs, paddingBottom: spacing.md },
+  handle: { alignSelf: 'center', width: sizes.iconTile, height: spacing.xs + sizes.border, borderRadius: radius.pill, backgroundColor: colors.border },
+  body: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.card },
+}));

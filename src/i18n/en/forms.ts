@@ -1,0 +1,23 @@
+export const forms = {
+  next: 'Next',
+  review: 'Review',
+  stepCount: '{{stepNumber}} of {{stepCount}}',
+  reviewTitle: 'Review',
+  reviewChanges_one: 'Review {{count}} change',
+  reviewChanges_other: 'Review {{count}} changes',
+  noChanges: 'Nothing has changed',
+  noChangesHint: 'Go back to edit, or cancel to leave everything as it is.',
+  required: 'This can’t be empty',
+  tooLong: 'Use at most {{max}} characters',
+  integerRange: 'Enter a whole number from {{min}} to {{max}}',
+  discard: { title: 'Discard your changes?', message: 'What you entered has not been saved.', confirm: 'Discard', cancel: 'Keep editing' },
+  conflict: {
+    title: 'This was changed somewhere else',
+    message: 'Nothing was saved yet. Choose which version to keep.',
+    remoteValue: 'Now on Cloudflare',
+    editedValue: 'Yours',
+    keepEdits: 'Keep mine',
+    keepRemote: 'Keep theirs',
+  },
+  parts: { done: 'Done', failed: 'Failed', notSent: 'Not sent', retry: 'Retry the rest' },
+} as const;
