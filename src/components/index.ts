@@ -22,6 +22,7 @@ export * from './molecules/ChipGroup';
 export * from './molecules/Field';
 export * from './molecules/FieldChangeList';
 export * from './molecules/ListRow';
+export * from './molecules/NumberedSteps';
 export * from './molecules/OptionCards';
 export * from './molecules/OptionRow';
 export * from './molecules/PageTitle';

@@ -73,13 +73,17 @@ export function formatDateTime(timestamp: Timestamp): string {
 
 /** "09:41" today, and "14 Mar, 09:41" on any other day. */
 export function formatRecentTime(timestamp: Timestamp, currentTime = Date.now()): string {
-  return formatTimestamp(timestamp, date => format(date, isSameDay(date, currentTime) ? 'HH:mm' : 'd MMM, HH:mm'));
+  return formatTimestamp(timestamp, date =>
+    format(date, isSameDay(date, currentTime) ? 'HH:mm' : 'd MMM, HH:mm'),
+  );
 }
 
 /** "2 hours ago", "in 12 days" */
 export function formatRelativeTime(timestamp: Timestamp, currentTime = Date.now()): string {
   return formatTimestamp(timestamp, date =>
-    Math.abs(currentTime - date.getTime()) < 60_000 ? t('justNow') : formatDistanceStrict(date, currentTime, { addSuffix: true }),
+    Math.abs(currentTime - date.getTime()) < 60_000
+      ? t('justNow')
+      : formatDistanceStrict(date, currentTime, { addSuffix: true }),
   );
 }
 
@@ -89,7 +93,10 @@ export function formatList(items: readonly string[], conjunction: 'and' | 'or' =
   if (items.length < 2) {
     return last;
   }
-  return t(conjunction === 'and' ? 'listAnd' : 'listOr', { head: items.slice(0, -1).join(', '), last });
+  return t(conjunction === 'and' ? 'listAnd' : 'listOr', {
+    head: items.slice(0, -1).join(', '),
+    last,
+  });
 }
 
 /** "example.com · 3 URLs". Empty parts are omitted. */

@@ -3,8 +3,15 @@ import { persistStore } from 'redux-persist';
 
 import type { AppServices } from '../services/appServices';
 import { createChunkedStorage } from '../services/storage/chunkedStorage';
-import { startConnectivityListeners, subscribeToConnectivity } from './connectivity/connectivityListeners';
-import { readStoredPermissions, startPermissionPersistence } from './permissions/permissionPersistence';
+import {
+  startConnectivityListeners,
+  subscribeToConnectivity,
+} from './connectivity/connectivityListeners';
+import { subscribeToBilling } from './entitlement/subscribeToBilling';
+import {
+  readStoredPermissions,
+  startPermissionPersistence,
+} from './permissions/permissionPersistence';
 import { storageWriteFailed } from './persistence/storageStatusSlice';
 import { createPersistedReducer, readUserData } from './persistence/userData';
 import { providerApi } from './queries/providerApi';
@@ -35,7 +42,11 @@ export async function createAppStore(services: AppServices): Promise<StoreHandle
     }),
     middleware: getDefaultMiddleware =>
       // Both checks traverse the whole state, which holds up to 35,000 DNS records.
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies }, immutableCheck: false, serializableCheck: false })
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
         .prepend(listenerMiddleware.middleware)
         .concat(providerApi.middleware),
     enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
@@ -52,7 +63,10 @@ export async function createAppStore(services: AppServices): Promise<StoreHandle
 
   startConnectivityListeners(listenerMiddleware.startListening);
   startPermissionPersistence(listenerMiddleware.startListening);
-  const subscriptions = [store.dispatch(subscribeToConnectivity())];
+  const subscriptions = [
+    store.dispatch(subscribeToConnectivity()),
+    store.dispatch(subscribeToBilling()),
+  ];
 
   return {
     store,

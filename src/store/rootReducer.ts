@@ -7,6 +7,7 @@ import { entitlementSlice } from './entitlement/entitlementSlice';
 import { listFiltersSlice } from './listFilters/listFiltersSlice';
 import { lockSlice } from './lock/lockSlice';
 import { navigationRequestSlice } from './navigation/navigationRequestSlice';
+import { discoverySlice } from './permissions/discoverySlice';
 import { permissionsSlice } from './permissions/permissionsSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { pinsSlice } from './pins/pinsSlice';
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   activitySlice,
   connectionsSlice,
   connectivitySlice,
+  discoverySlice,
   entitlementSlice,
   listFiltersSlice,
   lockSlice,

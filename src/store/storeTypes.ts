@@ -1,4 +1,9 @@
-import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 
 import type { AppServices } from '../services/appServices';
 import type { ChunkedStorage } from '../services/storage/chunkedStorage';
@@ -11,5 +16,10 @@ export interface StoreDependencies {
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  StoreDependencies,
+  UnknownAction
+>;
 export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;

@@ -53,25 +53,47 @@ const darkColors: Palette = {
   scrim: 'rgba(0,0,0,0.66)',
 };
 
-export const palettes: Readonly<Record<'light' | 'dark', Palette>> = { light: lightColors, dark: darkColors };
+export const palettes: Readonly<Record<'light' | 'dark', Palette>> = {
+  light: lightColors,
+  dark: darkColors,
+};
 
 export const gradient = { start: '#0B3446', end: '#0A6F8A', logoEnd: '#0A7C99' } as const;
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 
-export const toneColors: Readonly<Record<Tone, { foreground: ColorName; background: ColorName }>> = {
-  neutral: { foreground: 'textMuted', background: 'surfaceMuted' },
-  accent: { foreground: 'accent', background: 'accentTint' },
-  success: { foreground: 'success', background: 'successTint' },
-  warning: { foreground: 'warning', background: 'warningTint' },
-  danger: { foreground: 'danger', background: 'dangerTint' },
-};
+export const toneColors: Readonly<Record<Tone, { foreground: ColorName; background: ColorName }>> =
+  {
+    neutral: { foreground: 'textMuted', background: 'surfaceMuted' },
+    accent: { foreground: 'accent', background: 'accentTint' },
+    success: { foreground: 'success', background: 'successTint' },
+    warning: { foreground: 'warning', background: 'warningTint' },
+    danger: { foreground: 'danger', background: 'dangerTint' },
+  };
 
-export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, card: 14, screen: 18, xl: 24, xxl: 32 } as const;
+export const spacing = {
+  none: 0,
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  card: 14,
+  screen: 18,
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export type SpacingName = keyof typeof spacing;
 
-export const radius = { small: 8, input: 12, button: 14, card: 16, hero: 20, sheet: 26, pill: 999 } as const;
+export const radius = {
+  small: 8,
+  input: 12,
+  button: 14,
+  card: 16,
+  hero: 20,
+  sheet: 26,
+  pill: 999,
+} as const;
 
 export const sizes = {
   border: 1,
@@ -83,6 +105,7 @@ export const sizes = {
   input: 48,
   button: 52,
   row: 52,
+  tabBar: 56,
   heroTile: 64,
   multilineInput: 112,
   rail: 88,
@@ -94,8 +117,8 @@ export const sizes = {
 
 export const iconSizes = { small: 13, medium: 17, regular: 20, large: 24, hero: 30 } as const;
 
-/** Window widths at which the layout changes. */
-export const breakpoints = { twoPane: 600, rail: 900 } as const;
+/** Window sizes at which the layout changes. */
+export const breakpoints = { twoPane: 600, rail: 900, shortHeight: 500 } as const;
 
 export const motion = { durationMs: 200, pressedOpacity: 0.6 } as const;
 
@@ -103,15 +126,37 @@ export const motion = { durationMs: 200, pressedOpacity: 0.6 } as const;
 export const COMPACT_FONT_SCALE = 1.3;
 
 export const typography = {
-  display: { fontSize: 44, lineHeight: 50, fontWeight: '700', letterSpacing: -1, fontVariant: ['tabular-nums'] },
+  display: {
+    fontSize: 44,
+    lineHeight: 50,
+    fontWeight: '700',
+    letterSpacing: -1,
+    fontVariant: ['tabular-nums'],
+  },
   title: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.6 },
-  figure: { fontSize: 28, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5, fontVariant: ['tabular-nums'] },
+  figure: {
+    fontSize: 28,
+    lineHeight: 32,
+    fontWeight: '700',
+    letterSpacing: -0.5,
+    fontVariant: ['tabular-nums'],
+  },
   heading: { fontSize: 21, lineHeight: 27, fontWeight: '700', letterSpacing: -0.4 },
   lead: { fontSize: 18, lineHeight: 25, letterSpacing: -0.2 },
   body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.15 },
   secondary: { fontSize: 14, lineHeight: 19, letterSpacing: -0.1 },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
-  mono: { fontSize: 13, lineHeight: 19, fontFamily: Platform.select({ ios: 'Menlo', android: 'monospace', default: 'Menlo, monospace' }) },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+  navigationTitle: { fontSize: 17, fontWeight: '600' },
+  mono: {
+    fontSize: 13,
+    lineHeight: 19,
+    fontFamily: Platform.select({
+      ios: 'Menlo',
+      android: 'monospace',
+      default: 'Menlo, monospace',
+    }),
+  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -16,7 +16,13 @@ export function AppMark({ size = sizes.heroTile }: { size?: number }): ReactElem
           </LinearGradient>
         </Defs>
         <Rect width="96" height="96" rx="24" fill={`url(#${gradientId})`} />
-        <Path d="M66 28H46a20 20 0 0 0 0 40h20M27 48h29" fill="none" stroke={palettes.dark.onGradient} strokeWidth="7" strokeLinecap="round" />
+        <Path
+          d="M66 28H46a20 20 0 0 0 0 40h20M27 48h29"
+          fill="none"
+          stroke={palettes.dark.onGradient}
+          strokeWidth="7"
+          strokeLinecap="round"
+        />
         <G fill={palettes.dark.accent}>
           <Circle cx="67" cy="28" r="7" />
           <Circle cx="57" cy="48" r="7" />

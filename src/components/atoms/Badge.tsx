@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, radius, sizes, spacing, toneColors, useColors, type Tone } from '../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  toneColors,
+  useColors,
+  type Tone,
+} from '../../theme';
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 
@@ -25,7 +33,12 @@ export function Badge({ label, tone = 'neutral', icon, hasDot }: BadgeProps): Re
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
       {icon && <Icon icon={icon} size="small" color={foreground} />}
-      <Text variant="caption" color={foreground} isStrong maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <Text
+        variant="caption"
+        color={foreground}
+        isStrong
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>

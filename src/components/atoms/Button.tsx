@@ -22,7 +22,10 @@ export interface ButtonProps {
   accessibilityHint?: string;
 }
 
-const VARIANT_COLORS: Record<ButtonVariant | 'disabled', { background: ColorName; foreground: ColorName }> = {
+const VARIANT_COLORS: Record<
+  ButtonVariant | 'disabled',
+  { background: ColorName; foreground: ColorName }
+> = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'surfaceMuted', foreground: 'text' },
   tinted: { background: 'accentTint', foreground: 'accent' },
@@ -55,12 +58,22 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon icon={icon} size="medium" color={foreground} />}
-      <Text variant={size === 'compact' ? 'secondary' : 'body'} color={foreground} align="center" isStrong>
+      <Text
+        variant={size === 'compact' ? 'secondary' : 'body'}
+        color={foreground}
+        align="center"
+        isStrong
+      >
         {label}
       </Text>
       {tag !== undefined && (
         <View style={[styles.tag, { borderColor: colors[foreground] }]}>
-          <Text variant="caption" color={foreground} isStrong maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color={foreground}
+            isStrong
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {tag}
           </Text>
         </View>
@@ -70,8 +83,22 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  regular: { minHeight: sizes.button, borderRadius: radius.button, paddingHorizontal: spacing.screen },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  regular: {
+    minHeight: sizes.button,
+    borderRadius: radius.button,
+    paddingHorizontal: spacing.screen,
+  },
   compact: { borderRadius: radius.input, paddingHorizontal: spacing.card },
-  tag: { borderWidth: sizes.border, borderRadius: radius.pill, paddingHorizontal: spacing.sm - sizes.border, paddingVertical: sizes.border },
+  tag: {
+    borderWidth: sizes.border,
+    borderRadius: radius.pill,
+    paddingHorizontal: spacing.sm - sizes.border,
+    paddingVertical: sizes.border,
+  },
 });

@@ -10,7 +10,9 @@ interface CardProps extends ViewProps {
 
 export function Card({ variant = 'padded', style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
-  return <View {...viewProps} style={[styles.card, variant === 'padded' && styles.padded, style]} />;
+  return (
+    <View {...viewProps} style={[styles.card, variant === 'padded' && styles.padded, style]} />
+  );
 }
 
 export function Separator(): ReactElement {
@@ -18,7 +20,13 @@ export function Separator(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { borderRadius: radius.card, borderWidth: sizes.border, borderColor: colors.border, backgroundColor: colors.surface, overflow: 'hidden' },
+  card: {
+    borderRadius: radius.card,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   padded: { padding: spacing.card, gap: spacing.sm },
   separator: { height: sizes.border, backgroundColor: colors.border },
 }));

@@ -16,7 +16,14 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, isSelected, icon, trailingIcon, accessibilityLabel = label }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  trailingIcon,
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'background' : 'textMuted';
   return (

@@ -13,11 +13,20 @@ function splitAtEmphasis(text: string, emphasis: readonly string[]): string[] {
   const patterns = emphasis
     .filter(Boolean)
     .sort((left, right) => right.length - left.length)
-    .map(part => part.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/^\w/, '\\b$&').replace(/\w$/, '$&\\b'));
+    .map(part =>
+      part
+        .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+        .replace(/^\w/, '\\b$&')
+        .replace(/\w$/, '$&\\b'),
+    );
   return patterns.length === 0 ? [text] : text.split(new RegExp(`(${patterns.join('|')})`));
 }
 
-export function EmphasizedText({ text, emphasis = [], ...textProps }: EmphasizedTextProps): ReactElement {
+export function EmphasizedText({
+  text,
+  emphasis = [],
+  ...textProps
+}: EmphasizedTextProps): ReactElement {
   const { variant, color } = textProps;
   return (
     <Text {...textProps}>
@@ -25,7 +34,12 @@ export function EmphasizedText({ text, emphasis = [], ...textProps }: Emphasized
         index % 2 === 0 ? (
           segment
         ) : (
-          <Text key={index} variant={variant} color={color === 'textMuted' ? 'text' : color} isStrong>
+          <Text
+            key={index}
+            variant={variant}
+            color={color === 'textMuted' ? 'text' : color}
+            isStrong
+          >
             {segment}
           </Text>
         ),

@@ -26,5 +26,11 @@ export function GradientCard({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.screen, gap: spacing.sm, borderRadius: radius.hero, backgroundColor: gradient.start, overflow: 'hidden' },
+  card: {
+    padding: spacing.screen,
+    gap: spacing.sm,
+    borderRadius: radius.hero,
+    backgroundColor: gradient.start,
+    overflow: 'hidden',
+  },
 });

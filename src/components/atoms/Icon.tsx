@@ -14,9 +14,17 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ icon: IconComponent, size = 'regular', color = 'textSubtle', label }: IconProps): ReactElement {
+export function Icon({
+  icon: IconComponent,
+  size = 'regular',
+  color = 'textSubtle',
+  label,
+}: IconProps): ReactElement {
   const colors = useColors();
-  const accessibilityProps = label === undefined ? { 'aria-hidden': true } : ({ accessible: true, role: 'img', 'aria-label': label } as const);
+  const accessibilityProps =
+    label === undefined
+      ? { 'aria-hidden': true }
+      : ({ accessible: true, role: 'img', 'aria-label': label } as const);
   return (
     <View {...accessibilityProps}>
       <IconComponent size={iconSizes[size]} color={colors[color]} />

@@ -14,9 +14,20 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color = 'textSubtle', isDisabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'textSubtle',
+  isDisabled,
+}: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Icon icon={icon} color={isDisabled ? 'border' : color} />
     </Touchable>
   );

@@ -15,7 +15,12 @@ export function Meter({ ratio, tone = 'accent' }: MeterProps): ReactElement {
   const percentage = Math.min(Math.max(ratio || 0, 0), 1) * 100;
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}>
-      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[toneColors[tone].foreground] }]} />
+      <View
+        style={[
+          styles.bar,
+          { width: `${percentage}%`, backgroundColor: colors[toneColors[tone].foreground] },
+        ]}
+      />
     </View>
   );
 }

@@ -8,7 +8,14 @@ interface SkeletonBlockProps {
   height?: number;
 }
 
-export function SkeletonBlock({ width = '100%', height = spacing.card }: SkeletonBlockProps): ReactElement {
+export function SkeletonBlock({
+  width = '100%',
+  height = spacing.card,
+}: SkeletonBlockProps): ReactElement {
   const colors = useColors();
-  return <View style={{ width, height, borderRadius: radius.small, backgroundColor: colors.surfaceMuted }} />;
+  return (
+    <View
+      style={{ width, height, borderRadius: radius.small, backgroundColor: colors.surfaceMuted }}
+    />
+  );
 }

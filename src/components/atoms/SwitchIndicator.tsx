@@ -9,9 +9,17 @@ const THUMB_TRAVEL = 20;
 const TIMING = { duration: motion.durationMs };
 
 /** The drawing of a switch. The row around it is the control. */
-export function SwitchIndicator({ isOn, isDisabled }: { isOn: boolean; isDisabled?: boolean }): ReactElement {
+export function SwitchIndicator({
+  isOn,
+  isDisabled,
+}: {
+  isOn: boolean;
+  isDisabled?: boolean;
+}): ReactElement {
   const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }] }));
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
+  }));
   return (
     <View style={[styles.track, isOn && styles.trackOn, isDisabled && styles.disabled]}>
       <Animated.View style={[styles.thumb, thumbPosition]} />
@@ -20,8 +28,18 @@ export function SwitchIndicator({ isOn, isDisabled }: { isOn: boolean; isDisable
 }
 
 const useStyles = createThemedStyles(colors => ({
-  track: { width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs, padding: spacing.xxs, borderRadius: radius.pill, backgroundColor: colors.switchTrack },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
+    padding: spacing.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.switchTrack,
+  },
   trackOn: { backgroundColor: colors.accent },
   disabled: { opacity: motion.pressedOpacity },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.pill, backgroundColor: colors.switchThumb },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.switchThumb,
+  },
 }));

@@ -10,12 +10,25 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', isStrong, align, style, ...textProps }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isStrong,
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
   const colors = useColors();
   return (
     <NativeText
       {...textProps}
-      style={[styles.base, typography[variant], { color: colors[color], textAlign: align }, isStrong && styles.strong, style]}
+      style={[
+        styles.base,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isStrong && styles.strong,
+        style,
+      ]}
     />
   );
 }

@@ -15,10 +15,22 @@ export interface TextButtonProps {
   accessibilityLabel?: string;
 }
 
-export function TextButton({ label, onPress, icon, color = 'accent', isDisabled, accessibilityLabel = label }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = 'accent',
+  isDisabled,
+  accessibilityLabel = label,
+}: TextButtonProps): ReactElement {
   const foreground = isDisabled ? 'textSubtle' : color;
   return (
-    <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       {icon && <Icon icon={icon} size="medium" color={foreground} />}
       <Text variant="secondary" color={foreground} isStrong>
         {label}

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { motion, sizes } from '../../theme';
 
@@ -8,8 +14,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a full-size touch target that dims while pressed. */
-export function Touchable({ style, role = 'button', ...pressableProps }: TouchableProps): ReactElement {
-  return <Pressable {...pressableProps} role={role} style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} />;
+export function Touchable({
+  style,
+  role = 'button',
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -23,9 +23,22 @@ export interface BannerProps {
   isAlert?: boolean;
 }
 
-const TONE_ICONS: Record<Tone, LucideIcon> = { neutral: Info, accent: Info, success: CircleCheck, warning: TriangleAlert, danger: CircleX };
+const TONE_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  accent: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleX,
+};
 
-export function Banner({ tone, message, title, icon = TONE_ICONS[tone], action, isAlert }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  message,
+  title,
+  icon = TONE_ICONS[tone],
+  action,
+  isAlert,
+}: BannerProps): ReactElement {
   const colors = useColors();
   const { background, foreground } = toneColors[tone];
   const hasTitle = title !== undefined;
@@ -36,7 +49,12 @@ export function Banner({ tone, message, title, icon = TONE_ICONS[tone], action, 
         <Icon icon={icon} color={foreground} />
       </VStack>
       <VStack gap="none" align="flex-start" isFlexible>
-        <VStack accessible role={isAlert ? 'alert' : undefined} gap="xxs" style={[styles.padded, styles.texts, hasTitle && action && styles.aboveAction]}>
+        <VStack
+          accessible
+          role={isAlert ? 'alert' : undefined}
+          gap="xxs"
+          style={[styles.padded, styles.texts, hasTitle && action && styles.aboveAction]}
+        >
           {hasTitle && (
             <Text variant="secondary" color={foreground} isStrong>
               {title}
@@ -54,7 +72,11 @@ export function Banner({ tone, message, title, icon = TONE_ICONS[tone], action, 
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radius.button, paddingHorizontal: spacing.card, gap: spacing.sm + spacing.xxs },
+  banner: {
+    borderRadius: radius.button,
+    paddingHorizontal: spacing.card,
+    gap: spacing.sm + spacing.xxs,
+  },
   padded: { paddingVertical: spacing.md },
   texts: { alignSelf: 'stretch' },
   aboveAction: { paddingBottom: spacing.none },

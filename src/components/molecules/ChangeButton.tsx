@@ -16,15 +16,32 @@ export interface ChangeButtonProps extends Omit<ButtonProps, 'tag' | 'accessibil
 }
 
 /** A button that leads to a change of provider data. When it is blocked, it says why. */
-export function ChangeButton({ availability, isDisabled, ...buttonProps }: ChangeButtonProps): ReactElement {
+export function ChangeButton({
+  availability,
+  isDisabled,
+  ...buttonProps
+}: ChangeButtonProps): ReactElement {
   const { size, onPress } = buttonProps;
   if (availability.blocker === 'denied') {
-    return <Button label={formatNeededPermission(availability.permission)} icon={Lock} size={size} isDisabled onPress={onPress} />;
+    return (
+      <Button
+        label={formatNeededPermission(availability.permission)}
+        icon={Lock}
+        size={size}
+        isDisabled
+        onPress={onPress}
+      />
+    );
   }
   const reason = describeChangeBlocker(availability);
   return (
     <VStack gap="xs">
-      <Button {...buttonProps} tag={t('change.editLabel')} accessibilityHint={reason ?? t('change.editHint')} isDisabled={isDisabled || reason !== undefined} />
+      <Button
+        {...buttonProps}
+        tag={t('change.editLabel')}
+        accessibilityHint={reason ?? t('change.editHint')}
+        isDisabled={isDisabled || reason !== undefined}
+      />
       {reason !== undefined && (
         <Text variant="caption" color="textSubtle" align="center">
           {reason}

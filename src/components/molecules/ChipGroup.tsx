@@ -15,11 +15,23 @@ interface ChipGroupProps<Value extends OptionValue> {
   layout?: 'scroll' | 'wrap';
 }
 
-export function ChipGroup<Value extends OptionValue>({ label, options, value, onChange, layout = 'scroll' }: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'scroll',
+}: ChipGroupProps<Value>): ReactElement {
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, styles[layout]]}>
       {options.map(option => (
-        <Chip key={option.value} label={option.label} icon={option.icon} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        <Chip
+          key={option.value}
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </View>
   );
@@ -27,7 +39,12 @@ export function ChipGroup<Value extends OptionValue>({ label, options, value, on
     return chips;
   }
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+    >
       {chips}
     </ScrollView>
   );
@@ -38,5 +55,10 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', columnGap: spacing.xs + spacing.xxs },
   wrap: { flexWrap: 'wrap', marginVertical: -spacing.xs },
   scroll: { paddingHorizontal: spacing.screen },
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen, marginVertical: -spacing.xs },
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.screen,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -13,7 +13,12 @@ export interface FieldProps {
 }
 
 /** The label above a form control, and the hint or error below it. */
-export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactElement {
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldProps>): ReactElement {
   const styles = useFieldStyles();
   useAnnouncement(error);
   return (
@@ -25,7 +30,12 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
       )}
       {children}
       {error || hint ? (
-        <Text role={error ? 'alert' : undefined} variant="secondary" color={error ? 'danger' : 'textMuted'} style={styles.text}>
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="secondary"
+          color={error ? 'danger' : 'textMuted'}
+          style={styles.text}
+        >
           {error || hint}
         </Text>
       ) : null}

@@ -14,13 +14,16 @@ const t = getTranslator('common');
 
 function FieldChangeRow({ label, before, after }: FieldChange): ReactElement {
   const afterText = after ?? t(before === undefined ? 'change.valueNotStored' : 'change.removed');
-  const accessibilityLabel = before === undefined ? `${label}: ${afterText}` : t('change.changedTo', { label, before, after: afterText });
+  const accessibilityLabel =
+    before === undefined
+      ? `${label}: ${afterText}`
+      : t('change.changedTo', { label, before, after: afterText });
   return (
     <VStack accessible role="group" aria-label={accessibilityLabel} gap="xs" style={styles.row}>
       <Text variant="caption" color="textSubtle">
         {label}
       </Text>
-      <HStack canWrap style={styles.values}>
+      <HStack rowGap="xxs" canWrap>
         {before !== undefined && (
           <>
             <Text variant="secondary" color="textSubtle" style={styles.before}>
@@ -29,7 +32,11 @@ function FieldChangeRow({ label, before, after }: FieldChange): ReactElement {
             <Icon icon={ArrowRight} size="small" />
           </>
         )}
-        <Text variant="secondary" color={after === undefined ? 'textMuted' : 'text'} isStrong={after !== undefined}>
+        <Text
+          variant="secondary"
+          color={after === undefined ? 'textMuted' : 'text'}
+          isStrong={after !== undefined}
+        >
           {afterText}
         </Text>
       </HStack>
@@ -37,7 +44,11 @@ function FieldChangeRow({ label, before, after }: FieldChange): ReactElement {
   );
 }
 
-export function FieldChangeList({ fieldChanges }: { fieldChanges: readonly FieldChange[] }): ReactElement {
+export function FieldChangeList({
+  fieldChanges,
+}: {
+  fieldChanges: readonly FieldChange[];
+}): ReactElement {
   return (
     <RowGroup>
       {fieldChanges.map(fieldChange => (
@@ -49,6 +60,5 @@ export function FieldChangeList({ fieldChanges }: { fieldChanges: readonly Field
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.card, paddingVertical: spacing.md },
-  values: { rowGap: spacing.xxs },
   before: { textDecorationLine: 'line-through' },
 });

@@ -6,9 +6,10 @@ import { createThemedStyles, sizes, spacing, type ColorName, type Tone } from '.
 import { Badge, type Status } from '../atoms/Badge';
 import { Icon, type LucideIcon } from '../atoms/Icon';
 import { IconTile } from '../atoms/IconTile';
-import { VStack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { Touchable, type TouchableProps } from '../atoms/Touchable';
+
+const MIN_TEXT_WIDTH = 140;
 
 export interface ListRowProps {
   title: string;
@@ -22,6 +23,8 @@ export interface ListRowProps {
   icon?: LucideIcon;
   iconTone?: Tone;
   status?: Status;
+  /** Like `status`, it moves below the text when the row is too narrow for both. */
+  badge?: ReactNode;
   leading?: ReactNode;
   /** Non-interactive content at the end of the row. */
   trailing?: ReactNode;
@@ -46,6 +49,7 @@ export function ListRow({
   icon,
   iconTone,
   status,
+  badge,
   leading,
   trailing,
   control,
@@ -61,29 +65,44 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : iconTone} />}
-      <VStack gap="none" isFlexible>
-        <Text variant={titleVariant} color={isDisabled ? 'textSubtle' : titleColor} isStrong numberOfLines={maxLineCount}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant={subtitleVariant} color={subtitleColor} numberOfLines={maxLineCount}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text
+            variant={titleVariant}
+            color={isDisabled ? 'textSubtle' : titleColor}
+            isStrong
+            numberOfLines={maxLineCount}
+          >
+            {title}
           </Text>
-        ) : null}
-      </VStack>
+          {subtitle ? (
+            <Text variant={subtitleVariant} color={subtitleColor} numberOfLines={maxLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {badge}
+        {status && <Badge label={status.label} tone={status.tone} hasDot />}
+      </View>
       {trailing}
-      {status && <Badge {...status} hasDot />}
       {hasChevron && !isDisabled && <Icon icon={ChevronRight} size="medium" />}
     </>
   );
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
       {onPress ? (
-        <Touchable {...touchableProps} disabled={isDisabled} onPress={() => onPress()} style={contentStyle}>
+        <Touchable
+          {...touchableProps}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={contentStyle}
+        >
           {content}
         </Touchable>
       ) : (
-        <View accessible style={contentStyle}>{content}</View>
+        <View accessible style={contentStyle}>
+          {content}
+        </View>
       )}
       {control ? <View style={styles.control}>{control}</View> : null}
     </View>
@@ -102,6 +121,15 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.sm + spacing.xxs,
   },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
   contentBesideControl: { paddingRight: spacing.xs },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 }));

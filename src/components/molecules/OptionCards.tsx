@@ -12,13 +12,22 @@ interface OptionCardsProps<Value extends OptionValue> {
   onChange: (value: Value) => void;
 }
 
-export function OptionCards<Value extends OptionValue>({ options, value, onChange }: OptionCardsProps<Value>): ReactElement {
+export function OptionCards<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+}: OptionCardsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <VStack role="radiogroup" gap="sm">
       {options.map(option => (
         <Card key={option.value} variant="flush" style={option.value === value && styles.selected}>
-          <OptionRow option={option} role="radio" isChecked={option.value === value} onPress={() => onChange(option.value)} />
+          <OptionRow
+            option={option}
+            role="radio"
+            isChecked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
         </Card>
       ))}
     </VStack>

@@ -25,7 +25,12 @@ export function OptionRow({ option, role, isChecked, onPress }: OptionRowProps):
       isDisabled={option.isDisabled}
       hasChevron={false}
       onPress={onPress}
-      touchableProps={{ role, 'aria-checked': isChecked, 'aria-label': option.label, accessibilityHint: option.description }}
+      touchableProps={{
+        role,
+        'aria-checked': isChecked,
+        'aria-label': option.label,
+        accessibilityHint: option.description,
+      }}
       trailing={
         <View style={[styles.indicator, styles[role], isChecked && styles.checked]}>
           {isChecked && <Icon icon={Check} size="small" color="onAccent" />}
@@ -36,7 +41,14 @@ export function OptionRow({ option, role, isChecked, onPress }: OptionRowProps):
 }
 
 const useStyles = createThemedStyles(colors => ({
-  indicator: { width: iconSizes.large, height: iconSizes.large, alignItems: 'center', justifyContent: 'center', borderWidth: sizes.border, borderColor: colors.textSubtle },
+  indicator: {
+    width: iconSizes.large,
+    height: iconSizes.large,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: sizes.border,
+    borderColor: colors.textSubtle,
+  },
   radio: { borderRadius: radius.pill },
   checkbox: { borderRadius: radius.small },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },

@@ -9,7 +9,12 @@ import { Text } from '../atoms/Text';
 export function PageTitle({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <HStack gap="md" justify="space-between" style={styles.row}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.title}>
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       {children}

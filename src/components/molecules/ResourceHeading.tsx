@@ -16,10 +16,20 @@ interface ResourceHeadingProps {
   caption?: string;
   /** What the status means, and what to do about it. */
   explanation?: string;
+  /** Defaults to the tone of `status`. */
+  explanationTone?: Tone;
 }
 
 /** The top of a detail page: what the resource is, and its status first. */
-export function ResourceHeading({ icon, iconTone, title, status, caption, explanation }: ResourceHeadingProps): ReactElement {
+export function ResourceHeading({
+  icon,
+  iconTone,
+  title,
+  status,
+  caption,
+  explanation,
+  explanationTone = status?.tone ?? 'accent',
+}: ResourceHeadingProps): ReactElement {
   return (
     <VStack gap="card">
       <HStack gap="card">
@@ -28,8 +38,8 @@ export function ResourceHeading({ icon, iconTone, title, status, caption, explan
           <Text role="heading" variant="heading" selectable>
             {title}
           </Text>
-          <HStack canWrap>
-            {status && <Badge {...status} hasDot />}
+          <HStack rowGap="xxs" canWrap>
+            {status && <Badge label={status.label} tone={status.tone} hasDot />}
             {caption !== undefined && (
               <Text variant="secondary" color="textMuted">
                 {caption}
@@ -38,7 +48,7 @@ export function ResourceHeading({ icon, iconTone, title, status, caption, explan
           </HStack>
         </VStack>
       </HStack>
-      {explanation !== undefined && <Banner tone={status?.tone ?? 'accent'} message={explanation} />}
+      {explanation !== undefined && <Banner tone={explanationTone} message={explanation} />}
     </VStack>
   );
 }

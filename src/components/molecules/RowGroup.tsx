@@ -1,4 +1,10 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 import { Card, Separator } from '../atoms/Card';
 

@@ -18,7 +18,11 @@ interface SearchFieldProps {
   placeholder?: string;
 }
 
-export function SearchField({ value, onChangeText, placeholder = t('search.placeholder') }: SearchFieldProps): ReactElement {
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder = t('search.placeholder'),
+}: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -35,12 +39,25 @@ export function SearchField({ value, onChangeText, placeholder = t('search.place
         onChangeText={onChangeText}
         style={styles.input}
       />
-      {value !== '' && <IconButton icon={X} label={t('search.clearText')} onPress={() => onChangeText('')} />}
+      {value !== '' && (
+        <IconButton icon={X} label={t('search.clearText')} onPress={() => onChangeText('')} />
+      )}
     </HStack>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  box: { paddingLeft: spacing.md, borderRadius: radius.input, backgroundColor: colors.surfaceMuted },
-  input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget, padding: spacing.none, fontSize: typography.body.fontSize, color: colors.text },
+  box: {
+    paddingLeft: spacing.md,
+    borderRadius: radius.input,
+    backgroundColor: colors.surfaceMuted,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    padding: spacing.none,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
 }));

@@ -29,7 +29,11 @@ export function SectionTitle({ title, action, hasEditLabel }: SectionTitleProps)
   );
 }
 
-export function Section({ children, footnote, ...titleProps }: PropsWithChildren<SectionTitleProps & { footnote?: string }>): ReactElement {
+export function Section({
+  children,
+  footnote,
+  ...titleProps
+}: PropsWithChildren<SectionTitleProps & { footnote?: string }>): ReactElement {
   return (
     <View style={styles.section}>
       <SectionTitle {...titleProps} />

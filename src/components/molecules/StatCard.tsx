@@ -21,7 +21,14 @@ interface StatCardProps {
 }
 
 /** One figure with its label. Cards in an `HStack` with `align="stretch"` share the width equally. */
-export function StatCard({ value, label, caption, icon, tone, onPress }: StatCardProps): ReactElement {
+export function StatCard({
+  value,
+  label,
+  caption,
+  icon,
+  tone,
+  onPress,
+}: StatCardProps): ReactElement {
   const card = (
     <Card style={styles.card}>
       <HStack justify="space-between">
@@ -47,10 +54,18 @@ export function StatCard({ value, label, caption, icon, tone, onPress }: StatCar
     </Card>
   );
   if (onPress === undefined) {
-    return <VStack accessible isFlexible>{card}</VStack>;
+    return (
+      <VStack accessible isFlexible>
+        {card}
+      </VStack>
+    );
   }
   return (
-    <Touchable aria-label={[label, value, caption].filter(Boolean).join(', ')} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      aria-label={[label, value, caption].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       {card}
     </Touchable>
   );

@@ -30,14 +30,30 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, variant = 'literal', suffix, trailing, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  variant = 'literal',
+  suffix,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focused,
+          Boolean(error) && fieldStyles.invalid,
+        ]}
+      >
         <TextInput
           {...(variant === 'prose' ? undefined : LITERAL_INPUT_PROPS)}
           aria-label={label}
@@ -54,7 +70,12 @@ export function TextField({ label, hint, error, variant = 'literal', suffix, tra
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, variant === 'code' && styles.code, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            variant === 'code' && styles.code,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text },
+          ]}
         />
         {suffix !== undefined && (
           <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.suffix}>
@@ -62,7 +83,11 @@ export function TextField({ label, hint, error, variant = 'literal', suffix, tra
           </Text>
         )}
         {variant === 'secret' && (
-          <IconButton icon={isRevealed ? EyeOff : Eye} label={t(isRevealed ? 'secret.hide' : 'secret.show', { label })} onPress={() => setIsRevealed(!isRevealed)} />
+          <IconButton
+            icon={isRevealed ? EyeOff : Eye}
+            label={t(isRevealed ? 'secret.hide' : 'secret.show', { label })}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
         )}
         {trailing}
       </View>
@@ -71,8 +96,20 @@ export function TextField({ label, hint, error, variant = 'literal', suffix, tra
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, minHeight: sizes.input - 2 * sizes.border, padding: spacing.none, fontSize: typography.body.fontSize },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input - 2 * sizes.border,
+    padding: spacing.none,
+    fontSize: typography.body.fontSize,
+  },
   code: { fontFamily: typography.mono.fontFamily, fontSize: typography.secondary.fontSize },
-  multiline: { minHeight: sizes.multilineInput, maxHeight: 2 * sizes.multilineInput, paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: sizes.multilineInput,
+    maxHeight: 2 * sizes.multilineInput,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    textAlignVertical: 'top',
+  },
   suffix: { maxWidth: '45%' },
 });

@@ -24,7 +24,14 @@ export interface ValueRowProps {
 }
 
 /** A label beside its value. A value that does not fit moves below the label. */
-export function ValueRow({ label, value, isMonospace, tone, onPress, onCopy }: ValueRowProps): ReactElement {
+export function ValueRow({
+  label,
+  value,
+  isMonospace,
+  tone,
+  onPress,
+  onCopy,
+}: ValueRowProps): ReactElement {
   const copyValue = onCopy && value ? () => onCopy(value) : undefined;
   const handlePress = onPress ?? copyValue;
   const displayedValue = value || t('notSet');
@@ -37,7 +44,11 @@ export function ValueRow({ label, value, isMonospace, tone, onPress, onCopy }: V
         {tone ? (
           <Badge label={displayedValue} tone={tone} hasDot />
         ) : (
-          <Text variant={isMonospace && value ? 'mono' : 'secondary'} color={value ? 'text' : 'textSubtle'} isStrong={!isMonospace && Boolean(value)}>
+          <Text
+            variant={isMonospace && value ? 'mono' : 'secondary'}
+            color={value ? 'text' : 'textSubtle'}
+            isStrong={!isMonospace && Boolean(value)}
+          >
             {displayedValue}
           </Text>
         )}
@@ -46,16 +57,39 @@ export function ValueRow({ label, value, isMonospace, tone, onPress, onCopy }: V
     </>
   );
   if (handlePress === undefined) {
-    return <View accessible style={styles.row}>{content}</View>;
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
   }
   return (
-    <Touchable aria-label={`${onPress ? label : t('copyValue', { label })}, ${displayedValue}`} onPress={() => handlePress()} style={styles.row}>
+    <Touchable
+      aria-label={`${onPress ? label : t('copyValue', { label })}, ${displayedValue}`}
+      onPress={() => handlePress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.row, paddingHorizontal: spacing.card, paddingVertical: spacing.sm + spacing.xxs },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.md, rowGap: spacing.xxs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.xxs,
+  },
 });

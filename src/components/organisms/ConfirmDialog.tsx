@@ -32,7 +32,8 @@ export interface Confirmation {
   typedName?: string;
 }
 
-interface ConfirmDialogProps extends Confirmation, Pick<SheetProps, 'isVisible' | 'onClose' | 'onHidden'> {
+interface ConfirmDialogProps
+  extends Confirmation, Pick<SheetProps, 'isVisible' | 'onClose' | 'onHidden'> {
   onConfirm: () => void;
   /** Set it when confirming changes provider data. */
   availability?: ChangeAvailability;
@@ -46,13 +47,19 @@ interface TypedNameFieldProps {
   onChangeText: (text: string) => void;
 }
 
-export function TypedNameField({ expectedName, value, onChangeText }: TypedNameFieldProps): ReactElement {
+export function TypedNameField({
+  expectedName,
+  value,
+  onChangeText,
+}: TypedNameFieldProps): ReactElement {
   return (
     <TextField
       label={t('change.typeToConfirm', { name: expectedName })}
       value={value}
       onChangeText={onChangeText}
-      trailing={matchesTypedName(value, expectedName) && <Icon icon={CircleCheck} color="success" />}
+      trailing={
+        matchesTypedName(value, expectedName) && <Icon icon={CircleCheck} color="success" />
+      }
     />
   );
 }
@@ -103,8 +110,17 @@ export function ConfirmDialog({
       }}
       footer={
         <>
-          {availability ? <ChangeButton {...confirmButtonProps} availability={availability} /> : <Button {...confirmButtonProps} />}
-          <Button label={cancelLabel} variant="secondary" isDisabled={isConfirming} onPress={onClose} />
+          {availability ? (
+            <ChangeButton {...confirmButtonProps} availability={availability} />
+          ) : (
+            <Button {...confirmButtonProps} />
+          )}
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={isConfirming}
+            onPress={onClose}
+          />
         </>
       }
     >
@@ -116,7 +132,9 @@ export function ConfirmDialog({
       </HStack>
       <EmphasizedText text={message} emphasis={emphasis} color="textMuted" />
       {children}
-      {typedName !== undefined && <TypedNameField expectedName={typedName} value={typedText} onChangeText={setTypedText} />}
+      {typedName !== undefined && (
+        <TypedNameField expectedName={typedName} value={typedText} onChangeText={setTypedText} />
+      )}
     </Sheet>
   );
 }

@@ -9,7 +9,8 @@ import { SectionTitle } from '../molecules/Section';
 import { useScreenPadding } from './layout';
 import { ScreenFrame, useRefreshControl, type ScreenOptions } from './ScreenFrame';
 
-export interface ListScreenProps<Item> extends ScreenOptions, Pick<FlashListProps<Item>, 'onEndReached' | 'onViewableItemsChanged'> {
+export interface ListScreenProps<Item>
+  extends ScreenOptions, Pick<FlashListProps<Item>, 'onEndReached' | 'onViewableItemsChanged'> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Rows are recycled, so they must keep no state of their own. */
@@ -48,14 +49,23 @@ export function ListScreen<Item>({
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const sectionTitle = getSectionTitle?.(item);
-    const isOutsideSection = (neighbor: Item | undefined): boolean => neighbor === undefined || getSectionTitle?.(neighbor) !== sectionTitle;
+    const isOutsideSection = (neighbor: Item | undefined): boolean =>
+      neighbor === undefined || getSectionTitle?.(neighbor) !== sectionTitle;
     const isFirst = isOutsideSection(items[index - 1]);
     const isLast = isOutsideSection(items[index + 1]);
     const isCard = variant === 'cards';
     return (
       <View style={sidePadding}>
         {isFirst && sectionTitle !== undefined && <SectionTitle title={sectionTitle} />}
-        <View style={[styles.row, (isFirst || isCard) && styles.firstRow, (isLast || isCard) && styles.lastRow]}>{renderRow(item)}</View>
+        <View
+          style={[
+            styles.row,
+            (isFirst || isCard) && styles.firstRow,
+            (isLast || isCard) && styles.lastRow,
+          ]}
+        >
+          {renderRow(item)}
+        </View>
       </View>
     );
   }
@@ -72,9 +82,19 @@ export function ListScreen<Item>({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<VStack style={[styles.header, !startsWithTitle && styles.headerAboveRows, sidePadding]}>{header}</VStack>}
+        ListHeaderComponent={
+          <VStack style={[styles.header, !startsWithTitle && styles.headerAboveRows, sidePadding]}>
+            {header}
+          </VStack>
+        }
         ListEmptyComponent={<View style={sidePadding}>{emptyState}</View>}
-        ListFooterComponent={<VStack style={[sidePadding, { paddingBottom: spacing.screen + (footer ? 0 : insets.bottom) }]}>{trailer}</VStack>}
+        ListFooterComponent={
+          <VStack
+            style={[sidePadding, { paddingBottom: spacing.screen + (footer ? 0 : insets.bottom) }]}
+          >
+            {trailer}
+          </VStack>
+        }
       />
     </ScreenFrame>
   );
@@ -83,7 +103,21 @@ export function ListScreen<Item>({
 const useStyles = createThemedStyles(colors => ({
   header: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   headerAboveRows: { paddingBottom: spacing.md },
-  row: { borderWidth: sizes.border, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface, overflow: 'hidden' },
-  firstRow: { borderTopWidth: sizes.border, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: spacing.sm + spacing.xxs },
+  row: {
+    borderWidth: sizes.border,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  firstRow: {
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    marginBottom: spacing.sm + spacing.xxs,
+  },
 }));

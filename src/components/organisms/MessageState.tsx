@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getTranslator } from '../../i18n';
-import { sizes, spacing, type Tone } from '../../theme';
+import { sizes, type Tone } from '../../theme';
 import { Button, type ButtonProps } from '../atoms/Button';
 import type { LucideIcon } from '../atoms/Icon';
 import { IconTile } from '../atoms/IconTile';
@@ -21,7 +21,14 @@ export interface MessageStateProps {
 }
 
 /** Takes the place of content that is empty, missing or failed, and offers the next action. */
-export function MessageState({ icon, tone, title, message, action, children }: PropsWithChildren<MessageStateProps>): ReactElement {
+export function MessageState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  children,
+}: PropsWithChildren<MessageStateProps>): ReactElement {
   return (
     <VStack gap="card" align="center" justify="center" style={styles.container}>
       <IconTile icon={icon} tone={tone} size="hero" />
@@ -44,21 +51,42 @@ export function MessageState({ icon, tone, title, message, action, children }: P
 }
 
 /** With an empty `searchText`, it reports that the filters match nothing. */
-export function NoMatchState({ searchText, onClear }: { searchText: string; onClear: () => void }): ReactElement {
+export function NoMatchState({
+  searchText,
+  onClear,
+}: {
+  searchText: string;
+  onClear: () => void;
+}): ReactElement {
   const hasSearchText = searchText.trim() !== '';
   return (
     <MessageState
       icon={SearchX}
       tone="neutral"
-      title={hasSearchText ? t('search.noMatch', { searchText: searchText.trim() }) : t('search.noFilterMatch')}
+      title={
+        hasSearchText
+          ? t('search.noMatch', { searchText: searchText.trim() })
+          : t('search.noFilterMatch')
+      }
       message={hasSearchText ? t('search.noMatchHint') : undefined}
-      action={{ label: t(hasSearchText ? 'search.clear' : 'search.clearFilters'), variant: 'secondary', onPress: onClear }}
+      action={{
+        label: t(hasSearchText ? 'search.clear' : 'search.clearFilters'),
+        variant: 'secondary',
+        onPress: onClear,
+      }}
     />
   );
 }
 
 export function NotFoundState(): ReactElement {
-  return <MessageState icon={SearchX} tone="neutral" title={t('notFound.title')} message={t('notFound.message')} />;
+  return (
+    <MessageState
+      icon={SearchX}
+      tone="neutral"
+      title={t('notFound.title')}
+      message={t('notFound.message')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

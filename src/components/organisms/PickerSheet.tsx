@@ -24,14 +24,25 @@ interface OptionListProps<Value extends OptionValue> {
 }
 
 // FlatList, because FlashList cannot size itself to its content.
-function OptionList<Value extends OptionValue>({ options, role, checkedValues, onPress }: OptionListProps<Value>): ReactElement {
+function OptionList<Value extends OptionValue>({
+  options,
+  role,
+  checkedValues,
+  onPress,
+}: OptionListProps<Value>): ReactElement {
   const [searchText, setSearchText] = useState('');
   return (
     <>
-      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && <SearchField value={searchText} onChangeText={setSearchText} />}
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+        <SearchField value={searchText} onChangeText={setSearchText} />
+      )}
       <Card variant="flush" style={styles.card}>
         <FlatList
-          data={filterBySearchText(options, searchText, option => `${option.label} ${option.description ?? ''}`)}
+          data={filterBySearchText(
+            options,
+            searchText,
+            option => `${option.label} ${option.description ?? ''}`,
+          )}
           keyExtractor={option => String(option.value)}
           keyboardShouldPersistTaps="handled"
           initialNumToRender={16}
@@ -42,7 +53,14 @@ function OptionList<Value extends OptionValue>({ options, role, checkedValues, o
               {searchText === '' ? t('nothingToChoose') : t('search.noMatch', { searchText })}
             </Text>
           }
-          renderItem={({ item }) => <OptionRow option={item} role={role} isChecked={checkedValues.includes(item.value)} onPress={() => onPress(item.value)} />}
+          renderItem={({ item }) => (
+            <OptionRow
+              option={item}
+              role={role}
+              isChecked={checkedValues.includes(item.value)}
+              onPress={() => onPress(item.value)}
+            />
+          )}
         />
       </Card>
     </>
@@ -64,7 +82,13 @@ interface PickerSheetProps<Value extends OptionValue> extends PickerProps<Value>
   onHidden?: () => void;
 }
 
-export function PickerSheet<Value extends OptionValue>({ options, value, onSelect, onHidden, ...sheetProps }: PickerSheetProps<Value>): ReactElement {
+export function PickerSheet<Value extends OptionValue>({
+  options,
+  value,
+  onSelect,
+  onHidden,
+  ...sheetProps
+}: PickerSheetProps<Value>): ReactElement {
   const pendingValue = useRef<Value>(undefined);
   return (
     <Sheet
@@ -96,14 +120,27 @@ interface MultiPickerSheetProps<Value extends OptionValue> extends PickerProps<V
   onChange: (values: Value[]) => void;
 }
 
-export function MultiPickerSheet<Value extends OptionValue>({ options, values, onChange, ...sheetProps }: MultiPickerSheetProps<Value>): ReactElement {
+export function MultiPickerSheet<Value extends OptionValue>({
+  options,
+  values,
+  onChange,
+  ...sheetProps
+}: MultiPickerSheetProps<Value>): ReactElement {
   return (
-    <Sheet {...sheetProps} isScrollable={false} footer={<Button label={t('done')} onPress={sheetProps.onClose} />}>
+    <Sheet
+      {...sheetProps}
+      isScrollable={false}
+      footer={<Button label={t('done')} onPress={sheetProps.onClose} />}
+    >
       <OptionList
         options={options}
         role="checkbox"
         checkedValues={values}
-        onPress={value => onChange(values.includes(value) ? values.filter(other => other !== value) : [...values, value])}
+        onPress={value =>
+          onChange(
+            values.includes(value) ? values.filter(other => other !== value) : [...values, value],
+          )
+        }
       />
     </Sheet>
   );

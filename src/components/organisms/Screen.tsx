@@ -12,7 +12,13 @@ interface ScreenProps extends ScreenOptions {
 }
 
 /** A scrolling page that spaces its children and keeps the focused input above the keyboard. */
-export function Screen({ children, footer, hasTopInset, onRefresh, maxContentWidth }: PropsWithChildren<ScreenProps>): ReactElement {
+export function Screen({
+  children,
+  footer,
+  hasTopInset,
+  onRefresh,
+  maxContentWidth,
+}: PropsWithChildren<ScreenProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const sidePadding = useScreenPadding(maxContentWidth);
   const refreshControl = useRefreshControl(onRefresh);
@@ -32,4 +38,6 @@ export function Screen({ children, footer, hasTopInset, onRefresh, maxContentWid
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
+});

@@ -19,7 +19,9 @@ interface ScreenFrameProps extends Omit<ScreenOptions, 'onRefresh'> {
   onFooterHeightChange?: (height: number) => void;
 }
 
-export function useRefreshControl(onRefresh: ScreenOptions['onRefresh']): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  onRefresh: ScreenOptions['onRefresh'],
+): ReactElement<RefreshControlProps> | undefined {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (onRefresh === undefined) {
@@ -40,7 +42,12 @@ export function useRefreshControl(onRefresh: ScreenOptions['onRefresh']): ReactE
 }
 
 /** The background, top inset and footer that `Screen` and `ListScreen` share. */
-export function ScreenFrame({ children, footer, hasTopInset, onFooterHeightChange }: PropsWithChildren<ScreenFrameProps>): ReactElement {
+export function ScreenFrame({
+  children,
+  footer,
+  hasTopInset,
+  onFooterHeightChange,
+}: PropsWithChildren<ScreenFrameProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sidePadding = useScreenPadding();
@@ -51,7 +58,10 @@ export function ScreenFrame({ children, footer, hasTopInset, onFooterHeightChang
       {children}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomOffset + paddingBottom - spacing.md }}>
-          <View onLayout={event => onFooterHeightChange?.(event.nativeEvent.layout.height)} style={[styles.footer, sidePadding, { paddingBottom }]}>
+          <View
+            onLayout={event => onFooterHeightChange?.(event.nativeEvent.layout.height)}
+            style={[styles.footer, sidePadding, { paddingBottom }]}
+          >
             {footer}
           </View>
         </KeyboardStickyView>
@@ -62,5 +72,11 @@ export function ScreenFrame({ children, footer, hasTopInset, onFooterHeightChang
 
 const useStyles = createThemedStyles(colors => ({
   frame: { flex: 1, backgroundColor: colors.background },
-  footer: { gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: sizes.border, borderTopColor: colors.border, backgroundColor: colors.background },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
 }));

@@ -32,10 +32,16 @@ function SelectTrigger<Value extends OptionValue>({
   onPress,
 }: SelectProps<Value> & { values: readonly Value[]; onPress: () => void }): ReactElement {
   const fieldStyles = useFieldStyles();
-  const text = values.map(value => options.find(option => option.value === value)?.label ?? value).join(', ');
+  const text = values
+    .map(value => options.find(option => option.value === value)?.label ?? value)
+    .join(', ');
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
-      <Touchable aria-label={`${label}, ${text || placeholder}`} onPress={onPress} style={[fieldStyles.box, Boolean(error) && fieldStyles.invalid]}>
+      <Touchable
+        aria-label={`${label}, ${text || placeholder}`}
+        onPress={onPress}
+        style={[fieldStyles.box, Boolean(error) && fieldStyles.invalid]}
+      >
         <Text color={text ? 'text' : 'textSubtle'} style={styles.text}>
           {text || placeholder}
         </Text>
@@ -45,22 +51,54 @@ function SelectTrigger<Value extends OptionValue>({
   );
 }
 
-export function SelectField<Value extends OptionValue>({ value, onChange, ...selectProps }: SelectProps<Value> & { value: Value | undefined; onChange: (value: Value) => void }): ReactElement {
+export function SelectField<Value extends OptionValue>({
+  value,
+  onChange,
+  ...selectProps
+}: SelectProps<Value> & {
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <SelectTrigger {...selectProps} values={value === undefined ? [] : [value]} onPress={() => setIsOpen(true)} />
-      <PickerSheet isVisible={isOpen} onClose={() => setIsOpen(false)} title={selectProps.label} options={selectProps.options} value={value} onSelect={onChange} />
+      <SelectTrigger
+        {...selectProps}
+        values={value === undefined ? [] : [value]}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerSheet
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={selectProps.label}
+        options={selectProps.options}
+        value={value}
+        onSelect={onChange}
+      />
     </>
   );
 }
 
-export function MultiSelectField<Value extends OptionValue>({ values, onChange, ...selectProps }: SelectProps<Value> & { values: readonly Value[]; onChange: (values: Value[]) => void }): ReactElement {
+export function MultiSelectField<Value extends OptionValue>({
+  values,
+  onChange,
+  ...selectProps
+}: SelectProps<Value> & {
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SelectTrigger {...selectProps} values={values} onPress={() => setIsOpen(true)} />
-      <MultiPickerSheet isVisible={isOpen} onClose={() => setIsOpen(false)} title={selectProps.label} options={selectProps.options} values={values} onChange={onChange} />
+      <MultiPickerSheet
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={selectProps.label}
+        options={selectProps.options}
+        values={values}
+        onChange={onChange}
+      />
     </>
   );
 }

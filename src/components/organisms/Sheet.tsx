@@ -1,4 +1,11 @@
-import { use, useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,7 +24,12 @@ export interface SheetProps extends SheetPanelProps {
 }
 
 /** The app's only modal dialog. A sibling sheet waits until this one has closed. */
-export function Sheet({ isVisible, onHidden, accessibilityLabel, ...panelProps }: PropsWithChildren<SheetProps>): ReactElement | null {
+export function Sheet({
+  isVisible,
+  onHidden,
+  accessibilityLabel,
+  ...panelProps
+}: PropsWithChildren<SheetProps>): ReactElement | null {
   const colors = useColors();
   const frame = useSafeAreaFrame();
   // react-native-animatable replaces a duration of 0 with its default of one second.

@@ -1,6 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,7 +26,13 @@ export interface SheetPanelProps {
 }
 
 /** The content of a sheet: at the bottom edge on a phone, and centered on a tablet. */
-export function SheetPanel({ onClose, title, footer, isScrollable = true, children }: PropsWithChildren<SheetPanelProps>): ReactElement {
+export function SheetPanel({
+  onClose,
+  title,
+  footer,
+  isScrollable = true,
+  children,
+}: PropsWithChildren<SheetPanelProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isTwoPane: isCentered } = useWindowLayout();
@@ -38,9 +48,24 @@ export function SheetPanel({ onClose, title, footer, isScrollable = true, childr
   const paddingBottom = Math.max(insets.bottom, spacing.xxl);
   return (
     <GestureHandlerRootView>
-      <Pressable role="button" aria-label={t('dismiss')} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.window, isCentered && styles.centeredWindow, { marginTop: insets.top + spacing.sm }]}>
-        <View onAccessibilityEscape={onClose} style={[styles.panel, isCentered ? styles.centeredPanel : { paddingBottom }]}>
+      <Pressable
+        role="button"
+        aria-label={t('dismiss')}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.window,
+          isCentered && styles.centeredWindow,
+          { marginTop: insets.top + spacing.sm },
+        ]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, isCentered ? styles.centeredPanel : { paddingBottom }]}
+        >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
               {!isCentered && <View style={styles.handle} />}
@@ -52,7 +77,12 @@ export function SheetPanel({ onClose, title, footer, isScrollable = true, childr
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.body} contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.body}
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (
@@ -68,10 +98,33 @@ export function SheetPanel({ onClose, title, footer, isScrollable = true, childr
 const useStyles = createThemedStyles(colors => ({
   window: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centeredWindow: { justifyContent: 'center', alignItems: 'center', marginBottom: spacing.xl },
-  panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.border}` },
-  centeredPanel: { width: sizes.dialog, maxHeight: sizes.dialogHeight, paddingTop: spacing.xs, paddingBottom: spacing.screen, borderRadius: radius.sheet },
-  header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.sm + spacing.xxs, paddingBottom: spacing.md },
-  handle: { alignSelf: 'center', width: sizes.iconTile, height: spacing.xs + sizes.border, borderRadius: radius.pill, backgroundColor: colors.border },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
+  centeredPanel: {
+    width: sizes.dialog,
+    maxHeight: sizes.dialogHeight,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.screen,
+    borderRadius: radius.sheet,
+  },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm + spacing.xxs,
+    paddingBottom: spacing.md,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: sizes.iconTile,
+    height: spacing.xs + sizes.border,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.card },

@@ -22,7 +22,11 @@ export function ToastMessage({ message, variant }: ToastMessageProps): ReactElem
   useAnnouncement(message);
   return (
     <View style={[styles.overlay, { top: insets.top + spacing.xs }]}>
-      <Animated.View role="status" entering={FadeInUp.duration(motion.durationMs)} style={styles.toast}>
+      <Animated.View
+        role="status"
+        entering={FadeInUp.duration(motion.durationMs)}
+        style={styles.toast}
+      >
         <Icon icon={variant === 'success' ? CircleCheck : TriangleAlert} color="background" />
         <Text variant="secondary" color="background" isStrong>
           {message}
@@ -33,7 +37,13 @@ export function ToastMessage({ message, variant }: ToastMessageProps): ReactElem
 }
 
 const useStyles = createThemedStyles(colors => ({
-  overlay: { position: 'absolute', left: spacing.screen, right: spacing.screen, alignItems: 'center', pointerEvents: 'none' },
+  overlay: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

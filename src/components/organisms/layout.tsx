@@ -1,5 +1,10 @@
 import { createContext, use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { SafeAreaInsetsContext, useSafeAreaFrame, useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+  type EdgeInsets,
+} from 'react-native-safe-area-context';
 
 import { breakpoints, sizes, spacing } from '../../theme';
 
@@ -12,9 +17,14 @@ interface Pane {
 
 const PaneContext = createContext<Pane | null>(null);
 
-export function useWindowLayout(): { isTwoPane: boolean; hasRail: boolean } {
-  const { width } = useSafeAreaFrame();
-  return { isTwoPane: width >= breakpoints.twoPane, hasRail: width >= breakpoints.rail };
+/** `isShort` is a phone in landscape. */
+export function useWindowLayout(): { isTwoPane: boolean; hasRail: boolean; isShort: boolean } {
+  const { width, height } = useSafeAreaFrame();
+  return {
+    isTwoPane: width >= breakpoints.twoPane,
+    hasRail: width >= breakpoints.rail,
+    isShort: height < breakpoints.shortHeight,
+  };
 }
 
 export function usePane(): Pane & { isWide: boolean } {
@@ -24,7 +34,10 @@ export function usePane(): Pane & { isWide: boolean } {
 }
 
 /** Returns the side padding that clears the safe area and centers content of `maxWidth`. */
-export function useScreenPadding(maxWidth: number = sizes.content): { paddingLeft: number; paddingRight: number } {
+export function useScreenPadding(maxWidth: number = sizes.content): {
+  paddingLeft: number;
+  paddingRight: number;
+} {
   const insets = useSafeAreaInsets();
   const centeringMargin = (usePane().width - maxWidth) / 2;
   return {
@@ -38,7 +51,11 @@ interface PaneProviderProps extends Partial<Pane> {
   insets: Partial<EdgeInsets>;
 }
 
-export function PaneProvider({ insets, children, ...overrides }: PropsWithChildren<PaneProviderProps>): ReactElement {
+export function PaneProvider({
+  insets,
+  children,
+  ...overrides
+}: PropsWithChildren<PaneProviderProps>): ReactElement {
   const { width, bottomOffset } = { ...usePane(), ...overrides };
   const { top, right, bottom, left } = { ...useSafeAreaInsets(), ...insets };
   const pane = useMemo(() => ({ width, bottomOffset }), [width, bottomOffset]);

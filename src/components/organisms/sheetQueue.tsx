@@ -1,4 +1,15 @@
-import { createContext, use, useEffect, useId, useMemo, useState, type Dispatch, type PropsWithChildren, type ReactElement, type SetStateAction } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 
 interface SheetQueue {
   sheetIds: string[];

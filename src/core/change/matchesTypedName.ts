@@ -2,7 +2,9 @@ import { normalizeHostname } from '../network/hostname';
 import { removeInvisibleCharacters } from '../text/invisibleCharacters';
 
 function normalizeName(name: string): string {
-  return normalizeHostname(name) ?? removeInvisibleCharacters(name).trim().normalize().toLowerCase();
+  return (
+    normalizeHostname(name) ?? removeInvisibleCharacters(name).trim().normalize().toLowerCase()
+  );
 }
 
 /** Ignores letter case and surrounding spaces, and accepts either spelling of an IDN. */

@@ -8,7 +8,10 @@ export interface MergeResult<Values> {
   hasConflict: boolean;
 }
 
-export function getChangedKeys<Values extends object>(before: Values, after: Values): (keyof Values)[] {
+export function getChangedKeys<Values extends object>(
+  before: Values,
+  after: Values,
+): (keyof Values)[] {
   const keys = Object.keys({ ...before, ...after }) as (keyof Values)[];
   return keys.filter(key => !isEqual(before[key], after[key]));
 }
@@ -22,7 +25,11 @@ export function mergeEdits<Values extends object>(
   edited: Values,
   remote: Values,
 ): MergeResult<Values> {
-  const result = { preferringEdits: { ...remote }, preferringRemote: { ...remote }, hasConflict: false };
+  const result = {
+    preferringEdits: { ...remote },
+    preferringRemote: { ...remote },
+    hasConflict: false,
+  };
   for (const key of getChangedKeys(base, edited)) {
     result.preferringEdits[key] = edited[key];
     if (isEqual(remote[key], base[key]) || isEqual(remote[key], edited[key])) {

@@ -17,10 +17,23 @@ export function normalizeHostname(input: string): string | null {
     return null;
   }
   const hostname = URL.parse(`https://${text}`)?.hostname;
-  if (hostname === undefined || hostname.length > MAX_HOSTNAME_LENGTH || /^[\d.]+$/.test(hostname)) {
+  if (
+    hostname === undefined ||
+    hostname.length > MAX_HOSTNAME_LENGTH ||
+    /^[\d.]+$/.test(hostname)
+  ) {
     return null;
   }
   return hostname.split('.').every(label => LABEL_PATTERN.test(label)) ? hostname : null;
+}
+
+/** Like `normalizeHostname`, but `input` may also be a URL copied from a browser. */
+export function extractHostname(input: string): string | null {
+  const [host = ''] = removeInvisibleCharacters(input)
+    .trim()
+    .replace(/^https?:\/\//i, '')
+    .split(/[/?#]/, 1);
+  return normalizeHostname(host);
 }
 
 /** Decodes Punycode labels for display. A hostname with an invalid label stays as it is. */

@@ -44,6 +44,8 @@ export function parseIpRange(input: string): IpRange | null {
   if (prefixLength > (version === 4 ? 32 : 128)) {
     return null;
   }
-  const network = (version === 4 ? IPv4 : IPv6).networkAddressFromCIDR(`${address}/${prefixLength}`);
+  const network = (version === 4 ? IPv4 : IPv6).networkAddressFromCIDR(
+    `${address}/${prefixLength}`,
+  );
   return { version, prefixLength, cidr: `${network.toString()}/${prefixLength}` };
 }

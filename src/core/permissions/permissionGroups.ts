@@ -15,7 +15,12 @@ const ACCESS_ALIASES = ['Access: Apps and Policies', 'Zero Trust'];
 export const PERMISSION_GROUPS = {
   zone: { name: 'Zone', resource: 'zone', zoneEntry: '#zone' },
   dns: { name: 'DNS', resource: 'zone', zoneEntry: '#dns_records' },
-  cachePurge: { name: 'Cache Purge', resource: 'zone', zoneEntry: '#cache_purge', editLevelName: 'Purge' },
+  cachePurge: {
+    name: 'Cache Purge',
+    resource: 'zone',
+    zoneEntry: '#cache_purge',
+    editLevelName: 'Purge',
+  },
   zoneSettings: { name: 'Zone Settings', resource: 'zone', zoneEntry: '#zone_settings' },
   analytics: { name: 'Analytics', resource: 'zone', zoneEntry: '#analytics' },
   certificates: { name: 'SSL and Certificates', resource: 'zone', zoneEntry: '#ssl' },
@@ -55,8 +60,16 @@ export const PERMISSION_GROUPS = {
     resource: 'account',
     aliases: ['Cloudflare One Connectors', 'Cloudflare One Connector: cloudflared'],
   },
-  networks: { name: 'Cloudflare One Networks', resource: 'account', aliases: ['Cloudflare Tunnel'] },
-  filterLists: { name: 'Account Filter Lists', resource: 'account', aliases: ['Account Rule Lists'] },
+  networks: {
+    name: 'Cloudflare One Networks',
+    resource: 'account',
+    aliases: ['Cloudflare Tunnel'],
+  },
+  filterLists: {
+    name: 'Account Filter Lists',
+    resource: 'account',
+    aliases: ['Account Rule Lists'],
+  },
   accountSettings: { name: 'Account Settings', resource: 'account' },
   auditLogs: { name: 'Audit Logs', resource: 'account', aliases: ['Account Settings'] },
   notifications: { name: 'Notifications', resource: 'account', aliases: ['Account Settings'] },

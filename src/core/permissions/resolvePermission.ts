@@ -24,7 +24,11 @@ export interface PermissionState {
 }
 
 export function getCheckKey(permission: Permission, scope: ProviderScope): string {
-  const resourceIds = { zone: scope.zoneId ?? scope.accountId, account: scope.accountId, user: 'user' };
+  const resourceIds = {
+    zone: scope.zoneId ?? scope.accountId,
+    account: scope.accountId,
+    user: 'user',
+  };
   return `${resourceIds[getPermissionGroup(permission).resource]}/${permission}`;
 }
 

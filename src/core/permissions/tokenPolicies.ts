@@ -13,7 +13,8 @@ const EDIT_SUFFIXES = ['', ' Write', ' Edit', ' Admin'];
 /** Returns the policy names that grant `permission`. An edit level includes read. */
 function getGrantingNames(permission: Permission): string[] {
   const { name, aliases = [] } = getPermissionGroup(permission);
-  const suffixes = getAccessLevel(permission) === 'read' ? [...EDIT_SUFFIXES, ' Read'] : EDIT_SUFFIXES;
+  const suffixes =
+    getAccessLevel(permission) === 'read' ? [...EDIT_SUFFIXES, ' Read'] : EDIT_SUFFIXES;
   return [name, ...aliases].flatMap(groupName => suffixes.map(suffix => groupName + suffix));
 }
 
@@ -47,7 +48,10 @@ export function isGrantedByPolicies(
   const applicablePolicies = policies.filter(policy => coversScope(policy, permission, scope));
   const hasEffect = (name: string, effect: string): boolean =>
     applicablePolicies.some(
-      policy => policy.effect === effect && policy.permission_groups.some(group => group.name === name),
+      policy =>
+        policy.effect === effect && policy.permission_groups.some(group => group.name === name),
     );
-  return getGrantingNames(permission).some(name => hasEffect(name, 'allow') && !hasEffect(name, 'deny'));
+  return getGrantingNames(permission).some(
+    name => hasEffect(name, 'allow') && !hasEffect(name, 'deny'),
+  );
 }

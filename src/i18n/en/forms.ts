@@ -10,7 +10,12 @@ export const forms = {
   required: 'This can’t be empty',
   tooLong: 'Use at most {{max}} characters',
   integerRange: 'Enter a whole number from {{min}} to {{max}}',
-  discard: { title: 'Discard your changes?', message: 'What you entered has not been saved.', confirm: 'Discard', cancel: 'Keep editing' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   conflict: {
     title: 'This was changed somewhere else',
     message: 'Nothing was saved yet. Choose which version to keep.',

@@ -38,7 +38,10 @@ async function verifyToken(
 }
 
 /** An account token verifies only under its account, so the account is discovered first. */
-async function identifyAccountToken(client: ProviderClient, currentTime: number): Promise<TokenIdentity | null> {
+async function identifyAccountToken(
+  client: ProviderClient,
+  currentTime: number,
+): Promise<TokenIdentity | null> {
   const query = { per_page: MIN_PAGE_SIZE };
   const [accounts, zones] = await Promise.all([
     catchErrorKinds(client.get<Account[]>('/accounts', query), 'unauthorized'),
@@ -82,6 +85,10 @@ export async function getOwnTokenPolicies(
     tokenAccountId === null
       ? encodePath`/user/tokens/${tokenId}`
       : encodePath`/accounts/${tokenAccountId}/tokens/${tokenId}`;
-  const token = await catchErrorKinds(client.get<{ policies?: TokenPolicy[] }>(path), 'permissionDenied', 'notFound');
+  const token = await catchErrorKinds(
+    client.get<{ policies?: TokenPolicy[] }>(path),
+    'permissionDenied',
+    'notFound',
+  );
   return token?.policies ?? null;
 }

@@ -10,7 +10,11 @@ export interface ZoneSetting<Value = unknown> {
   time_remaining?: number | false;
 }
 
-export function getZoneSetting<Value>(client: ProviderClient, zoneId: string, settingId: string): Promise<ZoneSetting<Value>> {
+export function getZoneSetting<Value>(
+  client: ProviderClient,
+  zoneId: string,
+  settingId: string,
+): Promise<ZoneSetting<Value>> {
   return client.get(encodePath`/zones/${zoneId}/settings/${settingId}`);
 }
 

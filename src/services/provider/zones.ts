@@ -1,6 +1,12 @@
 import { catchErrorKinds } from '../../core/errors/providerError';
 import { formatHostname } from '../../core/network/hostname';
-import { ZONE_PLANS, ZONE_STATUSES, type Account, type Inventory, type Zone } from '../../core/zone/zone';
+import {
+  ZONE_PLANS,
+  ZONE_STATUSES,
+  type Account,
+  type Inventory,
+  type Zone,
+} from '../../core/zone/zone';
 import { encodePath, listAllPages, type ProviderClient } from './client';
 
 export interface ZoneResponse {
@@ -45,12 +51,20 @@ function removeDuplicateIds<Item extends { id: string }>(items: Item[]): Item[] 
  */
 export async function fetchInventory(client: ProviderClient): Promise<Inventory> {
   const [zones, accounts] = await Promise.all([
-    catchErrorKinds(listAllPages<ZoneResponse>(client, '/zones', { pageSize: PAGE_SIZE }), 'permissionDenied'),
-    catchErrorKinds(listAllPages<Account>(client, '/accounts', { pageSize: PAGE_SIZE }), 'permissionDenied'),
+    catchErrorKinds(
+      listAllPages<ZoneResponse>(client, '/zones', { pageSize: PAGE_SIZE }),
+      'permissionDenied',
+    ),
+    catchErrorKinds(
+      listAllPages<Account>(client, '/accounts', { pageSize: PAGE_SIZE }),
+      'permissionDenied',
+    ),
   ]);
   const allAccounts = [...(accounts ?? []), ...(zones ?? []).map(zone => zone.account)];
   return {
     accounts: removeDuplicateIds(allAccounts).map(({ id, name }) => ({ id, name: name ?? id })),
-    zones: removeDuplicateIds(zones ?? []).map(toZone),
+    zones: removeDuplicateIds(zones ?? [])
+      .map(toZone)
+      .sort((left, right) => (left.displayName < right.displayName ? -1 : 1)),
   };
 }

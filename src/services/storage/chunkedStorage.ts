@@ -16,7 +16,7 @@ export interface ChunkedStorage {
 
 function splitIntoChunks(value: string): string[] {
   const chunks: string[] = [];
-  for (let start = 0; start < value.length; ) {
+  for (let start = 0; start < value.length;) {
     const lastIndex = start + MAX_CHUNK_LENGTH - 1;
     // Half a surrogate pair does not survive the conversion to UTF-8.
     const splitsSurrogatePair = (value.codePointAt(lastIndex) ?? 0) > 0xffff;
@@ -68,7 +68,9 @@ export function createChunkedStorage(storage: KeyValueStorage): ChunkedStorage {
   return {
     getItem: key => runExclusively(readValue, key),
     setItem: (key, value) => runExclusively(writeValue, key, value),
-    removeItem: key => runExclusively(async () => storage.removeItems([key, ...(await getStoredChunkKeys(key))])),
-    listKeys: prefix => runExclusively(async () => (await storage.listKeys()).filter(key => key.startsWith(prefix))),
+    removeItem: key =>
+      runExclusively(async () => storage.removeItems([key, ...(await getStoredChunkKeys(key))])),
+    listKeys: prefix =>
+      runExclusively(async () => (await storage.listKeys()).filter(key => key.startsWith(prefix))),
   };
 }

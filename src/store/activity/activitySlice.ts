@@ -28,11 +28,14 @@ export const activitySlice = createSlice({
       state.entries = [payload, ...getPlainEntries(state)].slice(0, MAX_ACTIVITY_ENTRY_COUNT);
     },
     entryUpdated(state, { payload }: PayloadAction<ActivityEntry>) {
-      state.entries = getPlainEntries(state).map(entry => (entry.id === payload.id ? payload : entry));
+      state.entries = getPlainEntries(state).map(entry =>
+        entry.id === payload.id ? payload : entry,
+      );
     },
   },
   selectors: { selectActivityEntries: state => state.entries },
 });
 
-export const { activityLoaded, activityReadFailed, entryAdded, entryUpdated } = activitySlice.actions;
+export const { activityLoaded, activityReadFailed, entryAdded, entryUpdated } =
+  activitySlice.actions;
 export const { selectActivityEntries } = activitySlice.selectors;

@@ -40,7 +40,10 @@ export async function writeActivityPage(
   changedEntry: ActivityEntry,
 ): Promise<void> {
   const pageIndex = getPageIndex(changedEntry);
-  const page: StoredPage = { version: FORMAT_VERSION, entries: entries.filter(entry => getPageIndex(entry) === pageIndex) };
+  const page: StoredPage = {
+    version: FORMAT_VERSION,
+    entries: entries.filter(entry => getPageIndex(entry) === pageIndex),
+  };
   await storage.setItem(`${KEY_PREFIX}${pageIndex}`, JSON.stringify(page));
 
   const expiredPageIndex = pageIndex - MAX_ACTIVITY_ENTRY_COUNT / PAGE_SIZE - 1;

@@ -5,7 +5,9 @@ import { readActivityEntries } from './activityStorage';
 
 // A stored entry is still pending only when the process ended before the response arrived.
 function failInterruptedEntry(entry: ActivityEntry): ActivityEntry {
-  return entry.result === 'pending' ? { ...entry, result: 'failure', isOutcomeUnknown: true } : entry;
+  return entry.result === 'pending'
+    ? { ...entry, result: 'failure', isOutcomeUnknown: true }
+    : entry;
 }
 
 /** Reads the stored log unless it is already loaded. */

@@ -7,7 +7,10 @@ import type { ProviderClient } from '../../services/provider/client';
 import type { QueryReference } from '../queries/defineProviderQuery';
 
 /** One write to the provider, and how the activity log describes it. */
-export interface Change<Result = unknown> extends Pick<ActivityEntry, 'itemKey' | 'purge' | 'undoneEntryId'> {
+export interface Change<Result = unknown> extends Pick<
+  ActivityEntry,
+  'itemKey' | 'purge' | 'undoneEntryId'
+> {
   /** The connection, account and zone that the user confirmed. */
   scope: ProviderScope;
   permission: Permission;
@@ -22,5 +25,4 @@ export interface Change<Result = unknown> extends Pick<ActivityEntry, 'itemKey' 
 }
 
 export type ChangeOutcome<Result = unknown> =
-  | { status: 'success'; result: Result }
-  | { status: 'failure'; error: ProviderError };
+  { status: 'success'; result: Result } | { status: 'failure'; error: ProviderError };

@@ -47,11 +47,20 @@ function createPendingEntry(state: RootState, change: Change, currentTime: numbe
   };
 }
 
-function completeEntry<Result>(entry: ActivityEntry, change: Change<Result>, outcome: ChangeOutcome<Result>): ActivityEntry {
+function completeEntry<Result>(
+  entry: ActivityEntry,
+  change: Change<Result>,
+  outcome: ChangeOutcome<Result>,
+): ActivityEntry {
   if (outcome.status === 'success') {
     return { ...entry, result: 'success', undo: change.createUndo?.(outcome.result) };
   }
-  return { ...entry, result: 'failure', error: outcome.error, isOutcomeUnknown: outcome.error.isOutcomeUnknown };
+  return {
+    ...entry,
+    result: 'failure',
+    error: outcome.error,
+    isOutcomeUnknown: outcome.error.isOutcomeUnknown,
+  };
 }
 
 /** Resolves whether `entry` was written. */
@@ -78,11 +87,20 @@ function sendChange<Result>(change: Change<Result>): AppThunk<Promise<ChangeOutc
       outcome = { status: 'failure', error: toProviderError(error) };
     }
     if (isTokenCurrent()) {
-      dispatch(recordPermissionOutcome(scope, permission, outcome.status === 'failure' ? outcome.error : null));
+      dispatch(
+        recordPermissionOutcome(
+          scope,
+          permission,
+          outcome.status === 'failure' ? outcome.error : null,
+        ),
+      );
     }
     // A rejection often means that the cached data is outdated, so a failure refetches too, unless
     // the provider has asked for fewer requests.
-    if (outcome.status === 'success' || !['rateLimited', 'lockedOut'].includes(outcome.error.kind)) {
+    if (
+      outcome.status === 'success' ||
+      !['rateLimited', 'lockedOut'].includes(outcome.error.kind)
+    ) {
       dispatch(invalidateQueries(scope.connectionId, invalidates));
     }
     return outcome;
@@ -94,7 +112,9 @@ function sendChange<Result>(change: Change<Result>): AppThunk<Promise<ChangeOutc
  * process kill still appears in the log. It is a plain thunk because the arguments of an RTK Query
  * mutation, secrets included, would appear in actions.
  */
-export function executeChange<Result>(change: Change<Result>): AppThunk<Promise<ChangeOutcome<Result>>> {
+export function executeChange<Result>(
+  change: Change<Result>,
+): AppThunk<Promise<ChangeOutcome<Result>>> {
   return async (dispatch, getState, { services }) => {
     await dispatch(loadActivity());
     if (getState().activity.status !== 'loaded') {

@@ -16,7 +16,11 @@ export function selectIsConnectionReadOnly(state: RootState, connectionId: strin
 }
 
 /** The one rule behind both a disabled `ChangeButton` and a refusal by `executeChange`. */
-export function selectChangeBlocker(state: RootState, scope: ProviderScope, permission: Permission): ChangeBlocker | null {
+export function selectChangeBlocker(
+  state: RootState,
+  scope: ProviderScope,
+  permission: Permission,
+): ChangeBlocker | null {
   if (selectIsLocked(state)) {
     return 'locked';
   }

@@ -7,7 +7,10 @@ import { rateLimitRetryChanged, reachabilityChanged } from '../connectivity/conn
 import type { AppThunk } from '../storeTypes';
 import { selectConnection, tokenStatusChanged } from './connectionsSlice';
 
-type CredentialOptions = Pick<ProviderClientOptions, 'verifyPath' | 'getToken' | 'onRequestSettled'>;
+type CredentialOptions = Pick<
+  ProviderClientOptions,
+  'verifyPath' | 'getToken' | 'onRequestSettled' | 'retriesRateLimit'
+>;
 
 export interface ConnectionClient {
   client: ProviderClient;
@@ -40,16 +43,22 @@ export function createStoreClient(credentialOptions: CredentialOptions): AppThun
 }
 
 /** Creates a client for the stored token of `connectionId`, and keeps `tokenStatus` up to date. */
-export function createConnectionClient(connectionId: string): AppThunk<ConnectionClient> {
+export function createConnectionClient(
+  connectionId: string,
+  { retriesRateLimit = true } = {},
+): AppThunk<ConnectionClient> {
   return (dispatch, getState, { services }) => {
     const connection = selectConnection(getState(), connectionId);
     const isTokenCurrent = (): boolean =>
-      connection !== undefined && selectConnection(getState(), connectionId)?.tokenRef === connection.tokenRef;
+      connection !== undefined &&
+      selectConnection(getState(), connectionId)?.tokenRef === connection.tokenRef;
 
     const client = dispatch(
       createStoreClient({
+        retriesRateLimit,
         verifyPath: connection ? getVerifyPath(connection) : null,
-        getToken: async () => (connection ? services.tokenStorage.getToken(connection.tokenRef) : null),
+        getToken: async () =>
+          connection ? services.tokenStorage.getToken(connection.tokenRef) : null,
         onRequestSettled(errorKind) {
           const tokenStatus = errorKind === null ? 'active' : TOKEN_STATUS_BY_ERROR_KIND[errorKind];
           const storedStatus = selectConnection(getState(), connectionId)?.tokenStatus;

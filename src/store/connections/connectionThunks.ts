@@ -1,14 +1,24 @@
 import { nanoid } from '@reduxjs/toolkit';
 
+import type { Account, Inventory } from '../../core/zone/zone';
 import { removeConnectionCaches } from '../persistence/cacheStorage';
 import { providerApi } from '../queries/providerApi';
 import type { AppThunk } from '../storeTypes';
 import { inventoryQuery } from '../zones/inventoryQuery';
-import { connectionAdded, connectionRemoved, selectConnection, tokenReplaced } from './connectionsSlice';
+import { selectAccounts } from '../zones/zoneSelectors';
+import {
+  connectionAdded,
+  connectionRemoved,
+  selectConnection,
+  tokenReplaced,
+} from './connectionsSlice';
 import type { UsableToken } from './inspectToken';
 
-/** Rejects, and saves nothing, when the token cannot be stored. */
-export function addConnection(label: string, { token, identity, inventory }: UsableToken): AppThunk<Promise<void>> {
+/** Resolves the connection's id. Rejects, and saves nothing, when the token cannot be stored. */
+export function addConnection(
+  label: string,
+  { token, identity, inventory }: UsableToken,
+): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { services }) => {
     const connectionId = nanoid();
     const tokenRef = nanoid();
@@ -26,11 +36,28 @@ export function addConnection(label: string, { token, identity, inventory }: Usa
         manualZones: [],
       }),
     );
+    return connectionId;
+  };
+}
+
+/** Resolves the accounts that the connection reaches now and that `newInventory` lacks. */
+export function findUnreachableAccounts(
+  connectionId: string,
+  newInventory: Inventory,
+): AppThunk<Promise<Account[]>> {
+  return async (dispatch, getState) => {
+    await dispatch(inventoryQuery.restore({ connectionId }));
+    return selectAccounts(getState(), connectionId).filter(
+      ({ id }) => !newInventory.accounts.some(account => account.id === id),
+    );
   };
 }
 
 /** Keeps the connection, its saved purges and its history. Data read with the old token is dropped. */
-export function replaceToken(connectionId: string, { token, identity, inventory }: UsableToken): AppThunk<Promise<void>> {
+export function replaceToken(
+  connectionId: string,
+  { token, identity, inventory }: UsableToken,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, storage }) => {
     const connection = selectConnection(getState(), connectionId);
     if (connection === undefined) {

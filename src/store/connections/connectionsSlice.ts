@@ -13,11 +13,17 @@ type ConnectionAction<Fields = unknown> = PayloadAction<ConnectionScope & Fields
 
 const initialState: ConnectionsState = { items: [], activeConnectionId: null };
 
-function findConnection(state: ConnectionsState, connectionId: string | null): Connection | undefined {
+function findConnection(
+  state: ConnectionsState,
+  connectionId: string | null,
+): Connection | undefined {
   return state.items.find(connection => connection.id === connectionId);
 }
 
-function assignFields(state: ConnectionsState, { connectionId, ...fields }: ConnectionScope & Partial<Connection>): void {
+function assignFields(
+  state: ConnectionsState,
+  { connectionId, ...fields }: ConnectionScope & Partial<Connection>,
+): void {
   Object.assign(findConnection(state, connectionId) ?? {}, fields);
 }
 
@@ -30,7 +36,8 @@ export const connectionsSlice = createSlice({
       state.activeConnectionId = payload.id;
     },
     connectionSelected(state, { payload }: ConnectionAction) {
-      state.activeConnectionId = findConnection(state, payload.connectionId)?.id ?? state.activeConnectionId;
+      state.activeConnectionId =
+        findConnection(state, payload.connectionId)?.id ?? state.activeConnectionId;
     },
     connectionRenamed(state, { payload }: ConnectionAction<Pick<Connection, 'label'>>) {
       assignFields(state, payload);
@@ -47,7 +54,10 @@ export const connectionsSlice = createSlice({
     tokenStatusChanged(state, { payload }: ConnectionAction<Pick<Connection, 'tokenStatus'>>) {
       assignFields(state, payload);
     },
-    tokenReplaced(state, { payload }: ConnectionAction<TokenIdentity & Pick<Connection, 'tokenRef'>>) {
+    tokenReplaced(
+      state,
+      { payload }: ConnectionAction<TokenIdentity & Pick<Connection, 'tokenRef'>>,
+    ) {
       assignFields(state, { ...payload, tokenStatus: 'active' });
     },
     manualZonesChanged(state, { payload }: ConnectionAction<{ manualZones: ManualZone[] }>) {
@@ -71,4 +81,5 @@ export const {
   tokenReplaced,
   tokenStatusChanged,
 } = connectionsSlice.actions;
-export const { selectActiveConnection, selectConnection, selectConnections } = connectionsSlice.selectors;
+export const { selectActiveConnection, selectConnection, selectConnections } =
+  connectionsSlice.selectors;

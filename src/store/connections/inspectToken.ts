@@ -27,7 +27,9 @@ export type UnusableToken =
 function findConnectionByToken(token: string): AppThunk<Promise<Connection | undefined>> {
   return async (_dispatch, getState, { services }) => {
     const connections = selectConnections(getState());
-    const tokens = await Promise.all(connections.map(({ tokenRef }) => services.tokenStorage.getToken(tokenRef)));
+    const tokens = await Promise.all(
+      connections.map(({ tokenRef }) => services.tokenStorage.getToken(tokenRef)),
+    );
     return connections[tokens.indexOf(token)];
   };
 }

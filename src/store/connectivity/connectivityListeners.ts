@@ -39,7 +39,10 @@ export function subscribeToConnectivity(): AppThunk<Unsubscribe> {
 export function startConnectivityListeners(startListening: StartListening): void {
   startListening({
     actionCreator: reachabilityChanged,
-    async effect({ payload: isReachable }, { cancelActiveListeners, dispatch, extra, getState, pause }) {
+    async effect(
+      { payload: isReachable },
+      { cancelActiveListeners, dispatch, extra, getState, pause },
+    ) {
       cancelActiveListeners();
       if (isReachable) {
         dispatch(providerApi.util.invalidateTags(['Unanswered']));

@@ -35,5 +35,6 @@ export const connectivitySlice = createSlice({
   },
 });
 
-export const { networkChanged, rateLimitRetryChanged, reachabilityChanged } = connectivitySlice.actions;
+export const { networkChanged, rateLimitRetryChanged, reachabilityChanged } =
+  connectivitySlice.actions;
 export const { selectIsOffline, selectRateLimitRetry } = connectivitySlice.selectors;

@@ -9,7 +9,12 @@ interface Entitlement extends BillingEntitlement {
   exportMonth: string | null;
 }
 
-const initialState: Entitlement = { isPro: false, expiresAt: null, exportsThisMonth: 0, exportMonth: null };
+const initialState: Entitlement = {
+  isPro: false,
+  expiresAt: null,
+  exportsThisMonth: 0,
+  exportMonth: null,
+};
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',

@@ -1,6 +1,11 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { accountSelected, connectionAdded, connectionRemoved, connectionSelected } from '../connections/connectionsSlice';
+import {
+  accountSelected,
+  connectionAdded,
+  connectionRemoved,
+  connectionSelected,
+} from '../connections/connectionsSlice';
 
 const initialState: Partial<Record<string, string>> = {};
 
@@ -14,7 +19,10 @@ export const listFiltersSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addMatcher(isAnyOf(accountSelected, connectionAdded, connectionRemoved, connectionSelected), () => initialState);
+    builder.addMatcher(
+      isAnyOf(accountSelected, connectionAdded, connectionRemoved, connectionSelected),
+      () => initialState,
+    );
   },
 });
 

@@ -1,7 +1,11 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Permission } from '../../core/permissions/permission';
-import { getCheckKey, type PermissionCheck, type PermissionEvidence } from '../../core/permissions/resolvePermission';
+import {
+  getCheckKey,
+  type PermissionCheck,
+  type PermissionEvidence,
+} from '../../core/permissions/resolvePermission';
 import type { ConnectionScope, ProviderScope } from '../../core/scope/providerScope';
 import { connectionRemoved, tokenReplaced } from '../connections/connectionsSlice';
 
@@ -17,11 +21,16 @@ interface ConnectionPermissions extends Pick<PermissionEvidence, 'checks' | 'pol
 
 export type PermissionsState = Partial<Record<string, ConnectionPermissions>>;
 
-type PermissionAction<Fields> = PayloadAction<{ scope: ProviderScope; permission: Permission } & Fields>;
+type PermissionAction<Fields> = PayloadAction<
+  { scope: ProviderScope; permission: Permission } & Fields
+>;
 
 const initialState: PermissionsState = {};
 
-function getOrCreatePermissions(state: PermissionsState, connectionId: string): ConnectionPermissions {
+function getOrCreatePermissions(
+  state: PermissionsState,
+  connectionId: string,
+): ConnectionPermissions {
   state[connectionId] ??= { checks: {}, policies: null, policiesCheckedAt: null, restrictions: {} };
   return state[connectionId];
 }
@@ -32,17 +41,33 @@ export const permissionsSlice = createSlice({
   reducers: {
     permissionsRestored: (_state, { payload }: PayloadAction<PermissionsState>) => payload,
     /** An `undefined` check discards the recorded one. */
-    permissionChecked(state, { payload: { scope, permission, check } }: PermissionAction<{ check: PermissionCheck | undefined }>) {
+    permissionChecked(
+      state,
+      {
+        payload: { scope, permission, check },
+      }: PermissionAction<{ check: PermissionCheck | undefined }>,
+    ) {
       const { checks, restrictions } = getOrCreatePermissions(state, scope.connectionId);
       checks[getCheckKey(permission, scope)] = check;
       restrictions[getCheckKey(permission, scope)] = undefined;
     },
-    restrictionFound(state, { payload: { scope, permission, restriction } }: PermissionAction<{ restriction: Restriction }>) {
-      getOrCreatePermissions(state, scope.connectionId).restrictions[getCheckKey(permission, scope)] = restriction;
+    restrictionFound(
+      state,
+      {
+        payload: { scope, permission, restriction },
+      }: PermissionAction<{ restriction: Restriction }>,
+    ) {
+      getOrCreatePermissions(state, scope.connectionId).restrictions[
+        getCheckKey(permission, scope)
+      ] = restriction;
     },
     policiesChecked(
       state,
-      { payload: { connectionId, ...fields } }: PayloadAction<ConnectionScope & Pick<ConnectionPermissions, 'policies' | 'policiesCheckedAt'>>,
+      {
+        payload: { connectionId, ...fields },
+      }: PayloadAction<
+        ConnectionScope & Pick<ConnectionPermissions, 'policies' | 'policiesCheckedAt'>
+      >,
     ) {
       Object.assign(getOrCreatePermissions(state, connectionId), fields);
     },
@@ -57,4 +82,10 @@ export const permissionsSlice = createSlice({
   },
 });
 
-export const { permissionChecked, permissionsCleared, permissionsRestored, policiesChecked, restrictionFound } = permissionsSlice.actions;
+export const {
+  permissionChecked,
+  permissionsCleared,
+  permissionsRestored,
+  policiesChecked,
+  restrictionFound,
+} = permissionsSlice.actions;

@@ -13,11 +13,15 @@ import { permissionChecked, policiesChecked } from './permissionsSlice';
 export function loadTokenPolicies(connectionId: string): AppThunk<Promise<ProviderError | null>> {
   return async (dispatch, getState, { services }) => {
     const connection = selectConnection(getState(), connectionId);
-    const { client, isTokenCurrent } = dispatch(createConnectionClient(connectionId));
+    const { client, isTokenCurrent } = dispatch(
+      createConnectionClient(connectionId, { retriesRateLimit: false }),
+    );
     try {
       const policies = connection ? await getOwnTokenPolicies(client, connection) : null;
       if (isTokenCurrent()) {
-        dispatch(policiesChecked({ connectionId, policies, policiesCheckedAt: services.clock.getTime() }));
+        dispatch(
+          policiesChecked({ connectionId, policies, policiesCheckedAt: services.clock.getTime() }),
+        );
       }
       return null;
     } catch (error) {
@@ -27,7 +31,10 @@ export function loadTokenPolicies(connectionId: string): AppThunk<Promise<Provid
 }
 
 /** Collects fresh evidence for those of `permissions` that are denied, in case the token was widened. */
-export function recheckPermissions(scope: ProviderScope, permissions: readonly Permission[]): AppThunk<Promise<void>> {
+export function recheckPermissions(
+  scope: ProviderScope,
+  permissions: readonly Permission[],
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { connectionId } = scope;
     const deniedPermissions = permissions.filter(
@@ -42,7 +49,9 @@ export function recheckPermissions(scope: ProviderScope, permissions: readonly P
       hasPolicies ? dispatch(loadTokenPolicies(connectionId)) : Promise.resolve(null),
     ]);
     if (error === undefined) {
-      deniedPermissions.forEach(permission => dispatch(permissionChecked({ scope, permission, check: undefined })));
+      deniedPermissions.forEach(permission =>
+        dispatch(permissionChecked({ scope, permission, check: undefined })),
+      );
     }
   };
 }
@@ -50,6 +59,12 @@ export function recheckPermissions(scope: ProviderScope, permissions: readonly P
 /** Overrides an inferred denial, so that the next request decides. */
 export function overrideInferredDenial(scope: ProviderScope, permission: Permission): AppThunk {
   return (dispatch, _getState, { services }) => {
-    dispatch(permissionChecked({ scope, permission, check: { status: 'unknown', checkedAt: services.clock.getTime() } }));
+    dispatch(
+      permissionChecked({
+        scope,
+        permission,
+        check: { status: 'unknown', checkedAt: services.clock.getTime() },
+      }),
+    );
   };
 }

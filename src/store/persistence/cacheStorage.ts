@@ -5,7 +5,10 @@ const CACHE_FORMAT_VERSION = 1;
 const KEY_PREFIX = 'cache/';
 
 /** Resolves `null` for a missing, outdated or unreadable value: the next response rebuilds it. */
-export async function readCache<Value>(storage: ChunkedStorage, key: string): Promise<Value | null> {
+export async function readCache<Value>(
+  storage: ChunkedStorage,
+  key: string,
+): Promise<Value | null> {
   try {
     const json = await storage.getItem(KEY_PREFIX + key);
     const stored = JSON.parse(json ?? 'null') as { version: number; value: Value } | null;
@@ -24,7 +27,10 @@ export function writeCache(storage: ChunkedStorage, key: string, value: unknown)
   );
 }
 
-export async function removeConnectionCaches(storage: ChunkedStorage, connectionId: string): Promise<void> {
+export async function removeConnectionCaches(
+  storage: ChunkedStorage,
+  connectionId: string,
+): Promise<void> {
   const keys = await storage.listKeys(`${KEY_PREFIX}${connectionId}/`);
   await Promise.all(keys.map(key => storage.removeItem(key)));
 }

@@ -17,7 +17,10 @@ export const pinsSlice = createSlice({
     itemUnpinned(state, { payload: itemKey }: PayloadAction<string>) {
       state.itemKeys = state.itemKeys.filter(key => key !== itemKey);
     },
-    pinMoved(state, { payload: { itemKey, index } }: PayloadAction<{ itemKey: string; index: number }>) {
+    pinMoved(
+      state,
+      { payload: { itemKey, index } }: PayloadAction<{ itemKey: string; index: number }>,
+    ) {
       state.itemKeys = state.itemKeys.filter(key => key !== itemKey);
       state.itemKeys.splice(index, 0, itemKey);
     },

@@ -3,7 +3,13 @@ import type { BaseQueryFn, TypedUseQuery } from '@reduxjs/toolkit/query/react';
 import { isConnectivityError, type ProviderError } from '../../core/errors/providerError';
 import { writeCache } from '../persistence/cacheStorage';
 import type { AppDispatch, AppThunk, RootState } from '../storeTypes';
-import { getCacheKey, loadQuery, restoreSnapshot, type ProviderQueryDefinition, type QueryArgs } from './loadQuery';
+import {
+  getCacheKey,
+  loadQuery,
+  restoreSnapshot,
+  type ProviderQueryDefinition,
+  type QueryArgs,
+} from './loadQuery';
 import { providerApi } from './providerApi';
 import { snapshotChanged, type Snapshot } from './snapshotsSlice';
 
@@ -33,9 +39,14 @@ function getQueryTag(queryName: string, connectionId: string): { type: 'Query'; 
 }
 
 /** Refetches the visible results of `queries` for `connectionId`, and drops the others. */
-export function invalidateQueries(connectionId: string, queries: readonly QueryReference[]): AppThunk {
+export function invalidateQueries(
+  connectionId: string,
+  queries: readonly QueryReference[],
+): AppThunk {
   return dispatch => {
-    dispatch(providerApi.util.invalidateTags(queries.map(({ name }) => getQueryTag(name, connectionId))));
+    dispatch(
+      providerApi.util.invalidateTags(queries.map(({ name }) => getQueryTag(name, connectionId))),
+    );
   };
 }
 
@@ -77,7 +88,8 @@ export function defineProviderQuery<Args extends QueryArgs, Data>(
 
   function selectSnapshot(state: RootState, args: QueryArgs): Snapshot<Data> | undefined {
     const cacheKey = getCacheKey(name, args);
-    return (state.providerApi.queries[cacheKey]?.data ?? state.snapshots[cacheKey]) as Snapshot<Data> | undefined;
+    return (state.providerApi.queries[cacheKey]?.data ?? state.snapshots[cacheKey]) as
+      Snapshot<Data> | undefined;
   }
 
   return {
@@ -87,8 +99,12 @@ export function defineProviderQuery<Args extends QueryArgs, Data>(
     useQuery: endpoint.useQuery as ProviderQuery<Args, Data>['useQuery'],
     selectSnapshot,
     refetch: args => async dispatch => {
-      const result = await dispatch(endpoint.initiate(args, { subscribe: false, forceRefetch: true }));
-      return result.isError ? { error: result.error as ProviderError } : { data: result.data?.data };
+      const result = await dispatch(
+        endpoint.initiate(args, { subscribe: false, forceRefetch: true }),
+      );
+      return result.isError
+        ? { error: result.error as ProviderError }
+        : { data: result.data?.data };
     },
     restore: args => restoreSnapshot(getCacheKey(name, args)),
     setData:

@@ -16,7 +16,11 @@ export interface ProviderQueryDefinition<Args extends QueryArgs, Data> {
   /** Each response updates the check of this permission. */
   permission: Permission | null;
   /** `args` appear in actions and cache keys, so they must hold no secret. */
-  fetch: (client: ProviderClient, args: Args, options: { onProgress: (data: NoInfer<Data>) => void }) => Promise<Data>;
+  fetch: (
+    client: ProviderClient,
+    args: Args,
+    options: { onProgress: (data: NoInfer<Data>) => void },
+  ) => Promise<Data>;
   /** Keeps a copy on the device for offline use. Not for secrets or workspace responses. */
   isPersisted?: boolean;
   /** Opening a screen refetches data older than this. Defaults to 30. */
@@ -64,7 +68,10 @@ export function loadQuery<Args extends QueryArgs, Data>(
     }
 
     try {
-      const snapshot = { data: await fetch(client, args, { onProgress }), fetchedAt: services.clock.getTime() };
+      const snapshot = {
+        data: await fetch(client, args, { onProgress }),
+        fetchedAt: services.clock.getTime(),
+      };
       recordOutcome(null);
       if (isPersisted && isTokenCurrent()) {
         void writeCache(storage, cacheKey, snapshot);

@@ -18,13 +18,20 @@ export const snapshotsSlice = createSlice({
   name: 'snapshots',
   initialState,
   reducers: {
-    snapshotChanged(state, { payload }: PayloadAction<{ cacheKey: string; snapshot: Snapshot | undefined }>) {
+    snapshotChanged(
+      state,
+      { payload }: PayloadAction<{ cacheKey: string; snapshot: Snapshot | undefined }>,
+    ) {
       state[payload.cacheKey] = payload.snapshot;
     },
   },
   extraReducers(builder) {
     builder.addMatcher(isAnyOf(connectionRemoved, tokenReplaced), (state, { payload }) =>
-      Object.fromEntries(Object.entries(state).filter(([cacheKey]) => !cacheKey.startsWith(`${payload.connectionId}/`))),
+      Object.fromEntries(
+        Object.entries(state).filter(
+          ([cacheKey]) => !cacheKey.startsWith(`${payload.connectionId}/`),
+        ),
+      ),
     );
   },
 });

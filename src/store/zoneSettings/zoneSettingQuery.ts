@@ -5,5 +5,6 @@ import { defineProviderQuery } from '../queries/defineProviderQuery';
 export const zoneSettingQuery = defineProviderQuery({
   name: 'zoneSetting',
   permission: 'zoneSettings.read',
-  fetch: (client, { zoneId, settingId }: ZoneScope & { settingId: string }) => getZoneSetting(client, zoneId, settingId),
+  fetch: (client, { zoneId, settingId }: ZoneScope & { settingId: string }) =>
+    getZoneSetting(client, zoneId, settingId),
 });

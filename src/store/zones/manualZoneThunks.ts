@@ -5,7 +5,11 @@ import { createConnectionClient } from '../connections/connectionClient';
 import { manualZonesChanged, selectConnection } from '../connections/connectionsSlice';
 import type { AppThunk, RootState } from '../storeTypes';
 
-function selectOtherManualZones(state: RootState, connectionId: string, zoneId: string): ManualZone[] {
+function selectOtherManualZones(
+  state: RootState,
+  connectionId: string,
+  zoneId: string,
+): ManualZone[] {
   return selectConnection(state, connectionId)?.manualZones.filter(({ id }) => id !== zoneId) ?? [];
 }
 
@@ -19,11 +23,18 @@ export function addManualZone(
 ): AppThunk<Promise<{ actualName: string } | null>> {
   return async (dispatch, getState) => {
     const { client } = dispatch(createConnectionClient(connectionId));
-    const zone = await catchErrorKinds(getZone(client, manualZone.id), 'permissionDenied', 'unauthorized');
+    const zone = await catchErrorKinds(
+      getZone(client, manualZone.id),
+      'permissionDenied',
+      'unauthorized',
+    );
     if (zone !== null && zone.name !== manualZone.name) {
       return { actualName: zone.displayName };
     }
-    const manualZones = [...selectOtherManualZones(getState(), connectionId, manualZone.id), manualZone];
+    const manualZones = [
+      ...selectOtherManualZones(getState(), connectionId, manualZone.id),
+      manualZone,
+    ];
     dispatch(manualZonesChanged({ connectionId, manualZones }));
     return null;
   };
@@ -31,6 +42,11 @@ export function addManualZone(
 
 export function removeManualZone(connectionId: string, zoneId: string): AppThunk {
   return (dispatch, getState) => {
-    dispatch(manualZonesChanged({ connectionId, manualZones: selectOtherManualZones(getState(), connectionId, zoneId) }));
+    dispatch(
+      manualZonesChanged({
+        connectionId,
+        manualZones: selectOtherManualZones(getState(), connectionId, zoneId),
+      }),
+    );
   };
 }

@@ -35,12 +35,19 @@ export const zoneChoicesSlice = createSlice({
   reducers: {
     zoneOpened(state, { payload: { connectionId, zoneId } }: PayloadAction<ZoneScope>) {
       const choices = getOrCreateChoices(state, connectionId);
-      choices.recentZoneIds = [...new Set([zoneId, ...choices.recentZoneIds])].slice(0, MAX_RECENT_ZONE_COUNT);
+      choices.recentZoneIds = [...new Set([zoneId, ...choices.recentZoneIds])].slice(
+        0,
+        MAX_RECENT_ZONE_COUNT,
+      );
     },
     catalogZoneSelected(state, { payload }: PayloadAction<ZoneScope>) {
-      getOrCreateChoices(state, payload.connectionId).catalogZoneIds[payload.accountId] = payload.zoneId;
+      getOrCreateChoices(state, payload.connectionId).catalogZoneIds[payload.accountId] =
+        payload.zoneId;
     },
-    zoneChoicesChanged(state, { payload: { scope, choices } }: PayloadAction<{ scope: ZoneScope; choices: ZoneChoices }>) {
+    zoneChoicesChanged(
+      state,
+      { payload: { scope, choices } }: PayloadAction<{ scope: ZoneScope; choices: ZoneChoices }>,
+    ) {
       const { zones } = getOrCreateChoices(state, scope.connectionId);
       zones[scope.zoneId] = { ...zones[scope.zoneId], ...choices };
     },
@@ -52,7 +59,8 @@ export const zoneChoicesSlice = createSlice({
   },
   selectors: {
     selectRecentZoneIds: (state, connectionId: string) => state[connectionId]?.recentZoneIds,
-    selectZoneChoices: (state, { connectionId, zoneId }: ZoneScope) => state[connectionId]?.zones[zoneId],
+    selectZoneChoices: (state, { connectionId, zoneId }: ZoneScope) =>
+      state[connectionId]?.zones[zoneId],
   },
 });
 

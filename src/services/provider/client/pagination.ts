@@ -26,7 +26,11 @@ interface Page<Item> {
   info: ResultInfo;
 }
 
-async function fetchPage<Item>(client: ProviderClient, path: string, query: QueryParameters): Promise<Page<Item>> {
+async function fetchPage<Item>(
+  client: ProviderClient,
+  path: string,
+  query: QueryParameters,
+): Promise<Page<Item>> {
   const envelope = await client.request<Item[] | null>({ method: 'GET', path, query });
   return { items: envelope.result ?? [], info: envelope.result_info ?? {} };
 }
@@ -43,7 +47,9 @@ export async function listAllPages<Item>(
   const { items, info } = await fetchPageNumber(1);
   // The server can cap the page size below `pageSize`.
   const actualPageSize = info.per_page || pageSize;
-  const pageCount = info.total_pages ?? (info.total_count === undefined ? null : Math.ceil(info.total_count / actualPageSize));
+  const pageCount =
+    info.total_pages ??
+    (info.total_count === undefined ? null : Math.ceil(info.total_count / actualPageSize));
   if (pageCount === null ? items.length !== actualPageSize : pageCount <= 1) {
     return items;
   }

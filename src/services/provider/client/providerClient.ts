@@ -44,7 +44,10 @@ export function createProviderClient(options: ProviderClientOptions): ProviderCl
     patch: (path, body, query) => requestResult({ method: 'PATCH', path, body, query }),
     delete: (path, body, query) => requestResult({ method: 'DELETE', path, body, query }),
     async getBytes(path) {
-      return (await sendRequest({ method: 'GET', path, responseFormat: 'bytes' }, options)) as Uint8Array;
+      return (await sendRequest(
+        { method: 'GET', path, responseFormat: 'bytes' },
+        options,
+      )) as Uint8Array;
     },
     async queryGraphql<Data>(query: string, variables: Record<string, unknown>) {
       const body = await sendRequest(

@@ -29,6 +29,8 @@ export interface ProviderClientOptions {
   clock: Clock;
   /** With `null`, a 401 or 403 keeps the kind `unauthorized`. */
   verifyPath: string | null;
+  /** Defaults to `true`. Background work turns it off, so that a 429 ends it. */
+  retriesRateLimit?: boolean;
   getToken: () => Promise<string | null>;
   isNetworkAvailable: () => boolean;
   onReachabilityChange?: (isReachable: boolean) => void;
@@ -37,7 +39,10 @@ export interface ProviderClientOptions {
   onRequestSettled?: (errorKind: ProviderErrorKind | null) => void;
 }
 
-async function sendOnce(request: ProviderRequest, options: ProviderClientOptions): Promise<HttpResponse> {
+async function sendOnce(
+  request: ProviderRequest,
+  options: ProviderClientOptions,
+): Promise<HttpResponse> {
   if (!options.isNetworkAvailable()) {
     throw new ProviderRequestError({ kind: 'offline' });
   }
@@ -68,8 +73,10 @@ async function sendWithBackoff(
   }
   const remainingDelaysMs = RATE_LIMIT_DELAYS_MS.slice(retryCount);
   const [delayMs] = remainingDelaysMs;
-  const outlastsSchedule = response.retryAfterMs > remainingDelaysMs.reduce((sum, ms) => sum + ms, 0);
-  if (error.kind !== 'rateLimited' || delayMs === undefined || outlastsSchedule) {
+  const outlastsSchedule =
+    response.retryAfterMs > remainingDelaysMs.reduce((sum, ms) => sum + ms, 0);
+  const isRetryable = error.kind === 'rateLimited' && options.retriesRateLimit !== false;
+  if (!isRetryable || delayMs === undefined || outlastsSchedule) {
     throw new ProviderRequestError(error);
   }
   options.onRateLimitRetry?.({ retryNumber: retryCount + 1, delayMs });
@@ -100,7 +107,10 @@ async function diagnoseUnauthorized(options: ProviderClientOptions): Promise<Pro
 }
 
 /** Resolves the response body, or rejects with a classified `ProviderRequestError`. */
-export async function sendRequest(request: ProviderRequest, options: ProviderClientOptions): Promise<unknown> {
+export async function sendRequest(
+  request: ProviderRequest,
+  options: ProviderClientOptions,
+): Promise<unknown> {
   try {
     const body = await sendWithBackoff(request, options);
     options.onRequestSettled?.(null);

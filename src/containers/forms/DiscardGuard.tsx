@@ -1,0 +1,37 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { ConfirmDialog } from '../../components';
+import { useAppNavigation } from '../../hooks';
+import { getTranslator } from '../../i18n';
+
+const t = getTranslator('forms');
+
+/** While `isActive`, asks before its screen is removed by Cancel, the back button or a link. */
+export function DiscardGuard({ isActive }: { isActive: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const confirmedAction = useRef<NavigationAction>(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmDialog
+      isVisible={blockedAction !== null}
+      isDestructive
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      onClose={() => setBlockedAction(null)}
+      onConfirm={() => {
+        confirmedAction.current = blockedAction;
+        setBlockedAction(null);
+      }}
+      onHidden={() => {
+        if (confirmedAction.current !== null) {
+          navigation.dispatch(confirmedAction.current);
+        }
+      }}
+    />
+  );
+}

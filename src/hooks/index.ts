@@ -1,0 +1,14 @@
+export { useServices } from '../context/ServicesContext';
+export { useToast } from '../context/ToastContext';
+export * from './useAppNavigation';
+export * from './useChange';
+export * from './useCopyToClipboard';
+export * from './useListFilter';
+export * from './usePermission';
+export * from './useProviderQuery';
+export * from './useScope';
+export * from './useScopeNames';
+export * from './useStore';
+export * from './useExclusiveTask';
+export * from './useLimitGuard';
+export * from './useOpenUrl';

@@ -1,0 +1,3 @@
+import { ipAccessRules } from './ipAccessRules';
+
+export const securityNamespaces = { ipAccessRules };

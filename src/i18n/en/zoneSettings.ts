@@ -1,0 +1,1 @@
+export const zoneSettings = {} as const;

@@ -1,0 +1,5 @@
+import type { ZoneScope } from '../core/scope/providerScope';
+
+export type PurgeRoutes = {
+  TopUrls: { scope: ZoneScope };
+};
