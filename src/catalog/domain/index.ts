@@ -1,0 +1,3 @@
+import type { WorkspaceItem } from '../shared';
+
+export const domainItems: WorkspaceItem[] = [];

@@ -1,0 +1,72 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { use, useMemo, type ReactElement } from 'react';
+
+import { useWindowLayout } from '../components';
+import { useAppSelector } from '../hooks';
+import { motion, palettes, ThemeContext, type ColorScheme } from '../theme';
+import { OnboardingScreen } from '../screens/connect/OnboardingScreen';
+import type { AppRoutes } from '../types/routes';
+import { MainTabs } from './MainTabs';
+import { renderRouteBoundary } from './RouteBoundary';
+import { MODAL_SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator<AppRoutes>();
+
+function createNavigationTheme(colorScheme: ColorScheme): Theme {
+  const { accent, background, border, text } = palettes[colorScheme];
+  const fontFamily = 'System';
+  return {
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, primary: accent, background, card: background, border, text },
+    fonts: {
+      regular: { fontFamily, fontWeight: '400' },
+      medium: { fontFamily, fontWeight: '500' },
+      bold: { fontFamily, fontWeight: '600' },
+      heavy: { fontFamily, fontWeight: '700' },
+    },
+  };
+}
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+  const colorScheme = use(ThemeContext);
+  const theme = useMemo(() => createNavigationTheme(colorScheme), [colorScheme]);
+  const { isTwoPane } = useWindowLayout();
+  const connectionId = useAppSelector(state => state.connections.activeConnectionId);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenLayout={renderRouteBoundary} screenOptions={{ headerShown: false }}>
+        {connectionId === null ? (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        ) : (
+          // Switching connections discards every screen of the previous one.
+          <Stack.Group navigationKey={connectionId}>
+            <Stack.Screen name="Main" component={MainTabs} options={{ animation: 'fade' }} />
+            <Stack.Group
+              screenOptions={{
+                // A contained modal stays under the toast and the privacy cover on iOS.
+                presentation: 'containedTransparentModal',
+                animation: isTwoPane ? 'fade' : 'slide_from_bottom',
+                animationDuration: motion.durationMs,
+              }}
+            >
+              {MODAL_SCREENS.map(([name, component]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Group>
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ScreenComponents } from '../../types/routes';
+
+export const dnsDetailScreens: ScreenComponents = {};
+
+export const dnsModalScreens: ScreenComponents = {};

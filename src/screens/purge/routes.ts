@@ -1,0 +1,3 @@
+import type { ScreenComponents } from '../../types/routes';
+
+export const purgeModalScreens: ScreenComponents = {};
