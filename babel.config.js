@@ -1,5 +1,18 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`. The worklets plugin must be last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+const PRESET = 'module:@react-native/babel-preset';
+// zod uses `export * as`.
+const EXPORT_NAMESPACE_PLUGIN = '@babel/plugin-transform-export-namespace-from';
+
+const appConfig = {
+  presets: [PRESET],
+  plugins: [EXPORT_NAMESPACE_PLUGIN, 'react-native-worklets/plugin'],
 };
+
+// The tests mock Reanimated, so they need no worklets. Like Metro, they evaluate a module of src/
+// on its first use, so a test file loads only what it renders.
+const testConfig = {
+  presets: [PRESET],
+  plugins: [EXPORT_NAMESPACE_PLUGIN],
+  overrides: [{ test: './src', presets: [[PRESET, { lazyImportExportTransform: () => true }]] }],
+};
+
+module.exports = api => (api.env('test') ? testConfig : appConfig);

@@ -4,7 +4,7 @@ import type { LoggedRequest } from '../../dev/server/http/context';
 import { startFakeProvider, type FakeProvider } from '../../dev/server/startFakeProvider';
 import { appendExchanges } from '../../scripts/contract/exchangeLog';
 
-type WriteRequest = Pick<LoggedRequest, 'method' | 'path' | 'body'>;
+export { getWriteRequests } from '../../dev/server/writeRequests';
 
 let isContractCheckSkipped = false;
 
@@ -68,12 +68,4 @@ export function setUpFakeProvider(): FakeProvider {
     reset: () => getProvider().reset(),
     close: () => getProvider().close(),
   };
-}
-
-/** Returns the requests that can change data. GraphQL queries and dry runs are reads. */
-export function getWriteRequests(provider: FakeProvider): WriteRequest[] {
-  return provider.requests
-    .filter(request => request.method !== 'GET')
-    .filter(request => request.path !== '/graphql' && request.query.dry_run !== 'true')
-    .map(request => ({ method: request.method, path: request.path, body: request.body }));
 }

@@ -15,7 +15,9 @@ async function readJson(message: Request | Response): Promise<unknown> {
 
 async function readFormFields(message: Request | Response): Promise<Record<string, string>> {
   const fields: Record<string, string> = {};
-  for (const [name, value] of await message.formData()) {
+  // React Native's global FormData type, which is not iterable, hides Node's.
+  const formData = (await message.formData()) as unknown as Iterable<[string, string | File]>;
+  for (const [name, value] of formData) {
     fields[name] = typeof value === 'string' ? value : await value.text();
   }
   return fields;

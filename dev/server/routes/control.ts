@@ -4,6 +4,7 @@ import { FAULT_TYPES } from '../faultTypes';
 import { createRouteApp, type RouteApp } from '../http/context';
 import { ApiError, INVALID_IDENTIFIER } from '../http/errors';
 import { parseBody } from '../http/validation';
+import { isWriteRequest } from '../writeRequests';
 import type { ProviderControls } from '../providerControls';
 import { ZONE_STATUSES } from '../state/zoneFixtures';
 import { findZone } from '../state/zones';
@@ -23,6 +24,8 @@ export function createControlRoutes(controls: ProviderControls): RouteApp {
   const routes = createRouteApp();
 
   routes.get('/requests', context => context.json(controls.requests));
+
+  routes.get('/writes', context => context.json(controls.requests.filter(isWriteRequest)));
 
   routes.post('/faults', async context => {
     controls.injectFault(await parseBody(context, faultSchema));

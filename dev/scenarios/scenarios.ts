@@ -1,0 +1,80 @@
+import { createAppStore, type AppStore } from '../../src/store/createAppStore';
+import { itemPinned } from '../../src/store/pins/pinsSlice';
+import { catalogZoneSelected, zoneOpened } from '../../src/store/zones/zoneChoicesSlice';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { ACCOUNT_IDS, ZONE_IDS } from '../server/fixtureIds';
+import { TEST_TOKENS, type TestTokenName } from '../server/testTokens';
+import { connectTestToken } from './connectTestToken';
+
+export interface Scenario {
+  name: string;
+  description: string;
+  prepare: (store: AppStore, services: FakeServices) => Promise<unknown>;
+}
+
+const AGENCY_PINS = [
+  'under-attack-mode',
+  'waf-custom-rules',
+  'tunnels',
+  'workers',
+  'ip-access-rules',
+  'purge-cache',
+];
+
+function createTokenScenario(name: TestTokenName): Scenario {
+  return {
+    name,
+    description: TEST_TOKENS[name].description,
+    prepare: store => connectTestToken(store, name),
+  };
+}
+
+export const SCENARIOS: Scenario[] = [
+  createTokenScenario('default'),
+  {
+    name: 'agency',
+    description: 'Pro, with two connections, 12 zones and pinned tools',
+    async prepare(store, { billing }) {
+      billing.subscription.set('active');
+      await connectTestToken(store, 'default');
+      const connectionId = await connectTestToken(store, 'agency');
+      const scope = {
+        connectionId,
+        accountId: ACCOUNT_IDS.agency,
+        zoneId: ZONE_IDS.agencyExampleCom,
+      };
+      store.dispatch(zoneOpened(scope));
+      store.dispatch(catalogZoneSelected(scope));
+      AGENCY_PINS.forEach(itemKey => store.dispatch(itemPinned(itemKey)));
+    },
+  },
+  { name: 'fresh', description: 'A first launch', prepare: () => Promise.resolve() },
+  ...(
+    [
+      'readOnly',
+      'noCachePurge',
+      'purgeOnly',
+      'noPermissionInfo',
+      'zoneScoped',
+      'accountOwned',
+      'noZones',
+      'large',
+    ] as const
+  ).map(createTokenScenario),
+];
+
+/** Replaces the stored data of `services` with that of a scenario. The app must not be running. */
+export async function applyScenario(services: FakeServices, scenarioName: string): Promise<void> {
+  const scenario = SCENARIOS.find(({ name }) => name === scenarioName);
+  if (scenario === undefined) {
+    throw new Error(
+      `Unknown scenario "${scenarioName}". Valid names: ${SCENARIOS.map(({ name }) => name).join(', ')}`,
+    );
+  }
+  services.keyValueStorage.entries.clear();
+  services.tokenStorage.entries.clear();
+  services.billing.subscription.set('none');
+  const { store, close } = await createAppStore(services);
+  await scenario.prepare(store, services);
+  await close();
+}
