@@ -41,6 +41,11 @@ export async function getZone(client: ProviderClient, zoneId: string): Promise<Z
   return toZone(await client.get(encodePath`/zones/${zoneId}`));
 }
 
+/** Queues a check of a pending zone's name servers. The status changes later, if it passes. */
+export function requestActivationCheck(client: ProviderClient, zoneId: string): Promise<unknown> {
+  return client.put(encodePath`/zones/${zoneId}/activation_check`);
+}
+
 function removeDuplicateIds<Item extends { id: string }>(items: Item[]): Item[] {
   return [...new Map(items.map(item => [item.id, item])).values()];
 }
