@@ -1,3 +1,4 @@
 import type { RouteApp } from '../../http/context';
+import { ruleListRoutes } from './ruleLists';
 
-export const networkingRouteApps: RouteApp[] = [];
+export const networkingRouteApps: RouteApp[] = [ruleListRoutes];
