@@ -1,3 +1,4 @@
 import type { RouteApp } from '../../http/context';
+import { rulesetRoutes } from './rulesets';
 
-export const rulesRouteApps: RouteApp[] = [];
+export const rulesRouteApps: RouteApp[] = [rulesetRoutes];
