@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import { globalAgent } from 'node:http';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import type { LoggedRequest } from '../../dev/server/http/context';
 import { startFakeProvider, type FakeProvider } from '../../dev/server/startFakeProvider';
@@ -26,6 +29,13 @@ function recordExchanges(requests: LoggedRequest[]): void {
   appendExchanges(logDirectory, exchanges);
 }
 
+async function abortPendingRequests(): Promise<void> {
+  const sockets = Object.values(globalAgent.sockets).flat();
+  await Promise.all(sockets.map(socket => once(socket.destroy(), 'close')));
+  // One more turn of the event loop lets the callers and the server handle the abort.
+  await setTimeout(0);
+}
+
 /** Call at the top of a test file. The server starts once and is reset after each test. */
 export function setUpFakeProvider(): FakeProvider {
   let provider: FakeProvider | undefined;
@@ -41,7 +51,8 @@ export function setUpFakeProvider(): FakeProvider {
     provider = await startFakeProvider();
   });
 
-  afterEach(() => {
+  afterEach(async () => {
+    await abortPendingRequests();
     recordExchanges(getProvider().requests);
     isContractCheckSkipped = false;
     getProvider().reset();

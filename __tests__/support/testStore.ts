@@ -3,6 +3,7 @@ import { connectTestToken } from '../../dev/scenarios/connectTestToken';
 import type { FakeProvider } from '../../dev/server/startFakeProvider';
 import type { TestTokenName } from '../../dev/server/testTokens';
 import type { ZoneScope } from '../../src/core/scope/providerScope';
+import { networkChanged } from '../../src/store/connectivity/connectivitySlice';
 import { createAppStore, type StoreHandle } from '../../src/store/createAppStore';
 import { loadTokenPolicies } from '../../src/store/permissions/recheckPermissions';
 import { catalogZoneSelected } from '../../src/store/zones/zoneChoicesSlice';
@@ -19,7 +20,13 @@ export type Session = Awaited<ReturnType<typeof createSession>>;
 
 const openHandles: StoreHandle[] = [];
 
-afterEach(() => Promise.all(openHandles.splice(0).map(handle => handle.close())));
+afterEach(async () => {
+  for (const { store, close } of openHandles.splice(0)) {
+    // Unfinished work must send no request into the next test.
+    store.dispatch(networkChanged(false));
+    await close();
+  }
+});
 
 /** Its clock sleeps until `clock.advance`, or not at all after `clock.setSleepMode('immediate')`. */
 export function createTestServices(provider: FakeProvider): FakeServices {
