@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -77,7 +77,7 @@ export function Sheet({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.scrim}
+      customBackdrop={<View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />}
       backdropOpacity={1}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
