@@ -12,6 +12,8 @@ import { permissionsSlice } from './permissions/permissionsSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { pinsSlice } from './pins/pinsSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { purgeDraftsSlice } from './purge/purgeDraftsSlice';
+import { savedPurgesSlice } from './purge/savedPurgesSlice';
 import { providerApi } from './queries/providerApi';
 import { snapshotsSlice } from './queries/snapshotsSlice';
 import { zoneChoicesSlice } from './zones/zoneChoicesSlice';
@@ -29,6 +31,8 @@ export const rootReducer = combineSlices(
   pinsSlice,
   preferencesSlice,
   providerApi,
+  purgeDraftsSlice,
+  savedPurgesSlice,
   snapshotsSlice,
   storageStatusSlice,
   zoneChoicesSlice,

@@ -1,7 +1,29 @@
-export type PurgeTargetMode = 'files' | 'prefixes' | 'hosts' | 'tags';
-export type PurgeMode = PurgeTargetMode | 'everything';
+export const MAX_PURGE_TARGET_COUNT = 30;
+export const PURGE_MODES = ['files', 'everything', 'prefixes', 'hosts', 'tags'] as const;
+export const DEVICE_TYPES = ['mobile', 'tablet', 'desktop'] as const;
 
-export interface PurgeRequest {
+export type PurgeMode = (typeof PURGE_MODES)[number];
+export type PurgeTargetMode = Exclude<PurgeMode, 'everything'>;
+
+/** Selects the cached copy of a URL whose cache key includes request headers. */
+export interface CacheKeyVariant {
+  deviceType?: (typeof DEVICE_TYPES)[number] | 'all';
+  /** ISO 3166-1 alpha-2. */
+  country?: string;
+  language?: string;
+  origin?: string;
+}
+
+export interface PurgeOptions {
+  /** Marks the content as stale instead of removing it. */
+  isInvalidation?: boolean;
+  /** Only for the mode `files`. */
+  variant?: CacheKeyVariant;
+}
+
+/** Stored in saved purges and in the activity log, so a new field must be optional. */
+export interface PurgeRequest extends PurgeOptions {
   mode: PurgeMode;
+  /** Empty for the mode `everything`. */
   targets: string[];
 }

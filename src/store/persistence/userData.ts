@@ -12,6 +12,7 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'entitlement',
   'pins',
   'preferences',
+  'savedPurges',
   'zoneChoices',
 ];
 
