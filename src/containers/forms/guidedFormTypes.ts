@@ -55,10 +55,14 @@ export interface GuidedFormProps<
   describeEffect: (values: NoInfer<Values>) => FormEffect;
   renderReviewDetails?: (values: NoInfer<Values>) => ReactNode;
   submitLabel: string;
-  /** Sent in order. After a failure, a retry starts at the change that failed. */
+  /**
+   * Sent in order. After a failure, a retry starts at the change that failed. The edits are relative
+   * to `baseValues`: the initial values, or the remote ones after a conflict.
+   */
   createChanges: (
     values: NoInfer<Values>,
     mergeRemoteValues: MergeRemoteValues<NoInfer<Values>>,
+    baseValues: NoInfer<Values>,
   ) => FormChange<Result>[];
   /** Places a provider error at a field. `message` defaults to the provider's. */
   locateError?: (

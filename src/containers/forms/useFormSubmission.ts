@@ -78,7 +78,11 @@ export function useFormSubmission<Values extends FieldValues, Result>({
     if (completedCount > 0) {
       return submittedChanges;
     }
-    const changes = createChanges(values, readValues => mergeRemoteValues(values, readValues));
+    const changes = createChanges(
+      values,
+      readValues => mergeRemoteValues(values, readValues),
+      baseValues,
+    );
     return changes.map(change => ({
       scope,
       permission,
