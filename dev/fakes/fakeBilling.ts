@@ -2,7 +2,8 @@ import type { Billing, BillingEntitlement, Clock } from '../../src/services/appS
 import { BillingError } from '../../src/services/billingError';
 import { createObservable, type Observable } from './observable';
 
-export const SUBSCRIPTION_STATES = ['none', 'active', 'expired'] as const;
+/** `restorable` is an active subscription after a reinstall: only `restore` reports it. */
+export const SUBSCRIPTION_STATES = ['none', 'active', 'restorable', 'expired'] as const;
 export const BILLING_OUTCOMES = ['success', 'cancelled', 'failed', 'storeUnavailable'] as const;
 
 const DAY_MS = 86_400_000;
@@ -18,30 +19,37 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   const outcome = createObservable<(typeof BILLING_OUTCOMES)[number]>('success');
 
   function getStoreEntitlement(): BillingEntitlement {
-    const isPro = subscription.get() === 'active';
-    const expiresAt = new Date(clock.getTime() + (isPro ? 30 : -1) * DAY_MS).toISOString();
-    return { isPro, expiresAt: subscription.get() === 'none' ? null : expiresAt };
+    const state = subscription.get();
+    if (state === 'none' || state === 'restorable') {
+      return { isPro: false, expiresAt: null };
+    }
+    const isPro = state === 'active';
+    return {
+      isPro,
+      expiresAt: new Date(clock.getTime() + (isPro ? 30 : -1) * DAY_MS).toISOString(),
+    };
   }
 
-  function queryStore(): Promise<BillingEntitlement> {
-    return outcome.get() === 'storeUnavailable'
-      ? Promise.reject(new BillingError('storeUnavailable'))
-      : Promise.resolve(getStoreEntitlement());
+  function runTransaction(activatesSubscription: boolean): Promise<BillingEntitlement> {
+    const result = outcome.get();
+    if (result !== 'success') {
+      return Promise.reject(new BillingError(result));
+    }
+    if (activatesSubscription) {
+      subscription.set('active');
+    }
+    return Promise.resolve(getStoreEntitlement());
   }
 
   return {
     subscription,
     outcome,
-    getEntitlement: queryStore,
-    restore: queryStore,
+    getEntitlement: () =>
+      outcome.get() === 'storeUnavailable'
+        ? Promise.reject(new BillingError('storeUnavailable'))
+        : Promise.resolve(getStoreEntitlement()),
+    purchase: () => runTransaction(true),
+    restore: () => runTransaction(subscription.get() === 'restorable'),
     onChange: listener => subscription.subscribe(() => listener(getStoreEntitlement())),
-    purchase() {
-      const result = outcome.get();
-      if (result !== 'success') {
-        return Promise.reject(new BillingError(result));
-      }
-      subscription.set('active');
-      return queryStore();
-    },
   };
 }

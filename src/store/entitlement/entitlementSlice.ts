@@ -1,13 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import {
+  getExportCount,
+  getExportMonth,
+  type Entitlement,
+} from '../../core/entitlement/entitlement';
 import type { PlanName } from '../../core/entitlement/planLimits';
 import type { BillingEntitlement } from '../../services/appServices';
-
-interface Entitlement extends BillingEntitlement {
-  exportsThisMonth: number;
-  /** The month that `exportsThisMonth` counts, as YYYY-MM. */
-  exportMonth: string | null;
-}
 
 const initialState: Entitlement = {
   isPro: false,
@@ -21,11 +20,19 @@ export const entitlementSlice = createSlice({
   initialState,
   reducers: {
     entitlementChanged(state, { payload }: PayloadAction<BillingEntitlement>) {
-      Object.assign(state, payload);
+      state.isPro = payload.isPro;
+      state.expiresAt = payload.expiresAt;
+    },
+    exportCompleted(state, { payload: time }: PayloadAction<number>) {
+      state.exportsThisMonth = getExportCount(state, time) + 1;
+      state.exportMonth = getExportMonth(time);
     },
   },
-  selectors: { selectPlanName: (state): PlanName => (state.isPro ? 'pro' : 'free') },
+  selectors: {
+    selectPlanName: (state): PlanName => (state.isPro ? 'pro' : 'free'),
+    selectExportCount: getExportCount,
+  },
 });
 
-export const { entitlementChanged } = entitlementSlice.actions;
-export const { selectPlanName } = entitlementSlice.selectors;
+export const { entitlementChanged, exportCompleted } = entitlementSlice.actions;
+export const { selectExportCount, selectPlanName } = entitlementSlice.selectors;
