@@ -4,7 +4,7 @@ import type { ChunkedStorage } from '../../services/storage/chunkedStorage';
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'activity/';
 // A change rewrites one page instead of the whole log.
-const PAGE_SIZE = 200;
+export const PAGE_SIZE = 200;
 
 interface StoredPage {
   version: number;
