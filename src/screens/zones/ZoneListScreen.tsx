@@ -27,7 +27,7 @@ import { selectActiveConnection } from '../../store/connections/connectionsSlice
 import { inventoryQuery } from '../../store/zones/inventoryQuery';
 import type { ScreenProps } from '../../types/routes';
 import { NoZonesState } from './NoZonesState';
-import { OtherZoneMatches } from './OtherZoneMatches';
+import { OtherZoneMatches, useOtherZoneMatches } from './OtherZoneMatches';
 
 const t = getTranslator('zones');
 const tCommon = getTranslator('common');
@@ -61,6 +61,7 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
       ),
     [searchText, statusFilter, zones],
   );
+  const otherMatches = useOtherZoneMatches(searchText);
   const isLoading = inventory.data === undefined && inventory.error === undefined;
 
   function clearFilters(): void {
@@ -81,7 +82,7 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
       items={matchingZones}
       getKey={zone => zone.id}
       onRefresh={inventory.refetch}
-      emptyState={renderEmptyState()}
+      emptyState={otherMatches.length > 0 ? null : renderEmptyState()}
       header={
         <>
           <PageTitle title={tCommon('tabs.zones')} />
@@ -118,7 +119,7 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
       )}
       trailer={
         <>
-          <OtherZoneMatches searchText={searchText} />
+          <OtherZoneMatches matches={otherMatches} />
           {hasManualZones && (
             <TextButton
               icon={Plus}
