@@ -5,6 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 
 import { getTranslator } from '../i18n';
 import { encodePath } from '../services/provider/client';
+import { dnsRecordUndo } from '../store/dns/dnsRecordUndo';
 import { zoneSettingUndo } from '../store/zoneSettings/zoneSettingUndo';
 import type { ZoneTabItem } from './shared';
 
@@ -50,6 +51,7 @@ export const zoneTabItems: ZoneTabItem[] = [
     requiredPermission: 'dns.read',
     otherPermissions: ['dns.edit'],
     getProbePath: ({ zoneId }) => encodePath`/zones/${zoneId}/dns_records`,
+    undoHandlers: [dnsRecordUndo],
   },
   {
     ...describeTab('Settings'),

@@ -41,6 +41,12 @@ export interface DnsRecord extends DnsRecordInput {
   managedBy?: 'emailRouting' | 'workers' | 'provider';
 }
 
+/** A record as a person entered it. An SRV or CAA value is in `data`, or else in `content`. */
+export type DnsRecordDraft = Pick<
+  DnsRecord,
+  'type' | 'name' | 'content' | 'ttl' | 'proxied' | 'priority' | 'comment' | 'data'
+>;
+
 export function isEditableDnsType(type: string): type is EditableDnsType {
   return EDITABLE_DNS_TYPES.some(editableType => editableType === type);
 }
