@@ -14,17 +14,20 @@ type SleepMode = 'realTime' | 'manual' | 'immediate';
 /** The system time plus an adjustable offset. */
 export function createFakeClock(): FakeClock {
   let offsetMs = 0;
+  let monotonicOffsetMs = 0;
   let sleepMode: SleepMode = 'realTime';
   let pendingSleeps: { dueTime: number; resolve: () => void }[] = [];
 
   const clock: FakeClock = {
     sleepDurationsMs: [],
     getTime: () => Date.now() + offsetMs,
+    getMonotonicTime: () => Date.now() + monotonicOffsetMs,
     setSleepMode(mode) {
       sleepMode = mode;
     },
     advance(durationMs) {
       offsetMs += durationMs;
+      monotonicOffsetMs += Math.max(durationMs, 0);
       const dueSleeps = pendingSleeps.filter(({ dueTime }) => dueTime <= clock.getTime());
       pendingSleeps = pendingSleeps.filter(sleep => !dueSleeps.includes(sleep));
       dueSleeps.forEach(({ resolve }) => resolve());

@@ -96,6 +96,8 @@ export interface ScreenProtection {
 export interface Clock {
   /** Wall-clock time in milliseconds since the Unix epoch. */
   getTime(): number;
+  /** Milliseconds since an arbitrary origin. It ignores clock changes, and can pause in deep sleep. */
+  getMonotonicTime(): number;
   sleep(durationMs: number): Promise<void>;
 }
 
