@@ -4,15 +4,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 
-import { CrashBoundary, SheetQueueProvider, SheetSuppressionContext } from './components';
+import { CrashBoundary, SheetQueueProvider } from './components';
 import { ServicesContext } from './context/ServicesContext';
 import { ToastProvider } from './context/ToastContext';
 import { useAppDispatch, useAppSelector, useToast } from './hooks';
 import { getTranslator } from './i18n';
+import { PrivacyGuard } from './screens/device/PrivacyGuard';
 import type { AppServices } from './services/appServices';
 import { loadActivity } from './store/activity/loadActivity';
 import type { AppStore } from './store/createAppStore';
-import { selectIsLocked } from './store/lock/lockSlice';
 import type { Preferences } from './store/preferences/preferencesSlice';
 import { ThemeContext } from './theme';
 
@@ -75,12 +75,12 @@ function StorageEffects(): null {
 function PreferenceProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <ThemeProvider theme={useAppSelector(state => state.preferences.theme)}>
-      <SheetSuppressionContext value={useAppSelector(selectIsLocked)}>
+      <PrivacyGuard>
         <ToastProvider>
           <StorageEffects />
           {children}
         </ToastProvider>
-      </SheetSuppressionContext>
+      </PrivacyGuard>
     </ThemeProvider>
   );
 }

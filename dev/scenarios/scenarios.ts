@@ -1,5 +1,6 @@
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { itemPinned } from '../../src/store/pins/pinsSlice';
+import { preferencesChanged } from '../../src/store/preferences/preferencesSlice';
 import { catalogZoneSelected, zoneOpened } from '../../src/store/zones/zoneChoicesSlice';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { ACCOUNT_IDS, ZONE_IDS } from '../server/fixtureIds';
@@ -61,6 +62,19 @@ export const SCENARIOS: Scenario[] = [
       'large',
     ] as const
   ).map(createTokenScenario),
+  {
+    name: 'appLock',
+    description: 'App Lock and notifications on, with two connections',
+    async prepare(store, { billing, notifications }) {
+      billing.subscription.set('active');
+      notifications.permission.set('granted');
+      await connectTestToken(store, 'agency');
+      await connectTestToken(store, 'default');
+      store.dispatch(
+        preferencesChanged({ appLock: true, notifyOnFailure: true, notifyZoneStatus: true }),
+      );
+    },
+  },
 ];
 
 /** Replaces the stored data of `services` with that of a scenario. The app must not be running. */

@@ -1,10 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from '../services/appServices';
 
-const DATABASE_NAME = 'edgehelm';
-
-export function createKeyValueStorage(): KeyValueStorage {
-  const database = createAsyncStorage(DATABASE_NAME);
+export function createKeyValueStorage(databaseName = 'edgehelm'): KeyValueStorage {
+  const database = createAsyncStorage(databaseName);
   return {
     getItem: key => database.getItem(key),
     setItems: entries => database.setMany(entries),

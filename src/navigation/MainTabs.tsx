@@ -9,7 +9,6 @@ import type { TabRoutes } from '../types/routes';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
-import { useNavigationRequests } from './useNavigationRequests';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -20,7 +19,6 @@ export function MainTabs(): ReactElement {
   );
   // Every screen resolves its scope from the inventory, so it stays subscribed here.
   useProviderQuery(inventoryQuery, { connectionId: useConnectionId() });
-  useNavigationRequests();
 
   return (
     <Tab.Navigator

@@ -1,9 +1,4 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type InitialState,
-  type Theme,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useMemo, type ReactElement } from 'react';
 
@@ -12,7 +7,9 @@ import { useAppSelector } from '../hooks';
 import { motion, palettes, ThemeContext, type ColorScheme } from '../theme';
 import { OnboardingScreen } from '../screens/connect/OnboardingScreen';
 import type { AppRoutes } from '../types/routes';
+import { useDeepLinks } from './linking';
 import { MainTabs } from './MainTabs';
+import { NavigationRequestHandler } from './NavigationRequestHandler';
 import { renderRouteBoundary } from './RouteBoundary';
 import { MODAL_SCREENS } from './screens';
 
@@ -33,25 +30,32 @@ function createNavigationTheme(colorScheme: ColorScheme): Theme {
   };
 }
 
-export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+function MainScreen(): ReactElement {
+  return (
+    <>
+      <MainTabs />
+      <NavigationRequestHandler />
+    </>
+  );
+}
+
+export function RootNavigator(): ReactElement {
   const colorScheme = use(ThemeContext);
   const theme = useMemo(() => createNavigationTheme(colorScheme), [colorScheme]);
   const { isTwoPane } = useWindowLayout();
   const connectionId = useAppSelector(state => state.connections.activeConnectionId);
+  const resetCount = useAppSelector(state => state.navigationRequest.resetCount);
+  useDeepLinks();
 
   return (
-    <NavigationContainer
-      theme={theme}
-      initialState={initialState}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenLayout={renderRouteBoundary} screenOptions={{ headerShown: false }}>
         {connectionId === null ? (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         ) : (
           // Switching connections discards every screen of the previous one.
-          <Stack.Group navigationKey={connectionId}>
-            <Stack.Screen name="Main" component={MainTabs} options={{ animation: 'fade' }} />
+          <Stack.Group navigationKey={`${connectionId}/${resetCount}`}>
+            <Stack.Screen name="Main" component={MainScreen} options={{ animation: 'fade' }} />
             <Stack.Group
               screenOptions={{
                 // A contained modal stays under the toast and the privacy cover on iOS.

@@ -5,6 +5,7 @@ import {
   useAppDispatch,
   useAppNavigation,
   useAppSelector,
+  useProviderQuery,
   useZone,
 } from '../hooks';
 import {
@@ -12,11 +13,12 @@ import {
   connectionSelected,
   selectConnection,
 } from '../store/connections/connectionsSlice';
-import { selectIsLocked } from '../store/lock/lockSlice';
 import {
   navigationRequestHandled,
   type Destination,
+  type NavigationRequest,
 } from '../store/navigation/navigationRequestSlice';
+import { inventoryQuery } from '../store/zones/inventoryQuery';
 import type { AppRoutes } from '../types/routes';
 
 // `initial: false` keeps the tab's first screen under the destination.
@@ -52,14 +54,11 @@ function toMainParams(destination: Destination): AppRoutes['Main'] {
   }
 }
 
-/** Carries out a `navigationRequested` in steps: the connection, the account, then the screen. */
-export function useNavigationRequests(): void {
+/** Carries out `request` in steps: the connection, the account, then the screen. */
+export function useNavigationRequests(request: NavigationRequest | null): void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { connectionId, accountId } = useAccountScope();
-  const request = useAppSelector(state =>
-    selectIsLocked(state) ? null : state.navigationRequest.pending,
-  );
   const destination = request?.destination;
   const targetConnectionId = useAppSelector(
     state => selectConnection(state, request?.connectionId ?? connectionId)?.id ?? connectionId,
@@ -70,9 +69,16 @@ export function useNavigationRequests(): void {
       accountId,
       zoneId: destination?.type === 'zone' ? destination.zoneId : undefined,
     })?.accountId ?? accountId;
+  const inventory = useProviderQuery(
+    inventoryQuery,
+    destination?.type === 'zone' ? { connectionId: targetConnectionId } : null,
+  );
+  // After a launch or a switch, the zone's account is unknown until the inventory has loaded.
+  const isAccountUnresolved =
+    destination?.type === 'zone' && inventory.data === undefined && inventory.error === undefined;
 
   useEffect(() => {
-    if (destination === undefined) {
+    if (destination === undefined || isAccountUnresolved) {
       return undefined;
     }
     // A switch resets the navigators, which must commit their new state before the next step.
@@ -92,6 +98,7 @@ export function useNavigationRequests(): void {
     connectionId,
     destination,
     dispatch,
+    isAccountUnresolved,
     navigation,
     targetAccountId,
     targetConnectionId,

@@ -8,10 +8,16 @@ import {
   subscribeToConnectivity,
 } from './connectivity/connectivityListeners';
 import { subscribeToBilling } from './entitlement/subscribeToBilling';
+import { subscribeToAppLock } from './lock/lockThunks';
+import {
+  startNotificationListeners,
+  subscribeToNotificationPresses,
+} from './notifications/notificationListeners';
 import {
   readStoredPermissions,
   startPermissionPersistence,
 } from './permissions/permissionPersistence';
+import { deleteOrphanedTokens } from './persistence/storageCleanup';
 import { storageWriteFailed } from './persistence/storageStatusSlice';
 import { createPersistedReducer, readUserData } from './persistence/userData';
 import { providerApi } from './queries/providerApi';
@@ -29,7 +35,7 @@ export interface StoreHandle {
 /** Resolves a rehydrated store. Rejects without writing when the user data is unreadable. */
 export async function createAppStore(services: AppServices): Promise<StoreHandle> {
   const storage = createChunkedStorage(services.keyValueStorage);
-  const dependencies: StoreDependencies = { services, storage };
+  const dependencies: StoreDependencies = { services, storage, flushUserData };
   const userData = await readUserData(storage);
   const permissions = await readStoredPermissions(storage);
 
@@ -61,9 +67,19 @@ export async function createAppStore(services: AppServices): Promise<StoreHandle
   await rehydration;
   store.dispatch(permissionsRestored(permissions));
 
+  async function flushUserData(): Promise<boolean> {
+    const { writeFailureCount } = store.getState().storageStatus;
+    await persistor.flush();
+    return store.getState().storageStatus.writeFailureCount === writeFailureCount;
+  }
+
+  void store.dispatch(deleteOrphanedTokens());
   startConnectivityListeners(listenerMiddleware.startListening);
+  startNotificationListeners(listenerMiddleware.startListening);
   startPermissionPersistence(listenerMiddleware.startListening);
   const subscriptions = [
+    store.dispatch(subscribeToAppLock()),
+    store.dispatch(subscribeToNotificationPresses()),
     store.dispatch(subscribeToConnectivity()),
     store.dispatch(subscribeToBilling()),
   ];

@@ -12,6 +12,8 @@ import type { rootReducer } from './rootReducer';
 export interface StoreDependencies {
   services: AppServices;
   storage: ChunkedStorage;
+  /** Writes pending user data now, and resolves whether the write succeeded. */
+  flushUserData: () => Promise<boolean>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

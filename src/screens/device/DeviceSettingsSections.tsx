@@ -1,3 +1,13 @@
-import type { ComponentType } from 'react';
+import type { ReactElement } from 'react';
 
-export const DeviceSettingsSections: ComponentType = () => null;
+import { NotificationSection } from './NotificationSection';
+import { SecuritySection } from './SecuritySection';
+
+export function DeviceSettingsSections(): ReactElement {
+  return (
+    <>
+      <SecuritySection />
+      <NotificationSection />
+    </>
+  );
+}

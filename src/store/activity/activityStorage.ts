@@ -15,12 +15,35 @@ function getPageIndex(entry: ActivityEntry): number {
   return Math.floor(entry.sequenceNumber / PAGE_SIZE);
 }
 
+// A schema would be too slow for 10,000 entries on Hermes.
+function hasRequiredFields({
+  id,
+  sequenceNumber,
+  summary,
+  at,
+  fieldChanges,
+}: ActivityEntry): boolean {
+  return (
+    [id, summary, at].every(field => typeof field === 'string') &&
+    Number.isInteger(sequenceNumber) &&
+    Array.isArray(fieldChanges)
+  );
+}
+
 async function readPage(storage: ChunkedStorage, key: string): Promise<ActivityEntry[]> {
   const page = JSON.parse((await storage.getItem(key)) ?? 'null') as StoredPage | null;
   if (page?.version !== FORMAT_VERSION) {
     throw new Error(`Activity page "${key}" does not have format version ${FORMAT_VERSION}`);
   }
+  if (!Array.isArray(page.entries) || !page.entries.every(hasRequiredFields)) {
+    throw new Error(`Activity page "${key}" has malformed entries`);
+  }
   return page.entries;
+}
+
+export async function removeUnreadablePages(storage: ChunkedStorage): Promise<void> {
+  const keys = await storage.listKeys(KEY_PREFIX);
+  await Promise.all(keys.map(key => readPage(storage, key).catch(() => storage.removeItem(key))));
 }
 
 /** Resolves the entries newest first, and rejects when any page is unreadable. */

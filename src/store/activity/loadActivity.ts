@@ -1,7 +1,7 @@
 import type { ActivityEntry } from '../../core/activity/activityEntry';
 import type { AppThunk } from '../storeTypes';
 import { activityLoaded, activityReadFailed } from './activitySlice';
-import { readActivityEntries } from './activityStorage';
+import { readActivityEntries, removeUnreadablePages } from './activityStorage';
 
 // A stored entry is still pending only when the process ended before the response arrived.
 function failInterruptedEntry(entry: ActivityEntry): ActivityEntry {
@@ -21,5 +21,18 @@ export function loadActivity(): AppThunk<Promise<void>> {
     } catch {
       dispatch(activityReadFailed());
     }
+  };
+}
+
+/** Deletes the unreadable part of the log, loads the rest, and resolves whether that succeeded. */
+export function repairActivity(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { storage }) => {
+    try {
+      await removeUnreadablePages(storage);
+    } catch {
+      return false;
+    }
+    await dispatch(loadActivity());
+    return getState().activity.status === 'loaded';
   };
 }

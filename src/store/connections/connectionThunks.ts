@@ -58,7 +58,7 @@ export function replaceToken(
   connectionId: string,
   { token, identity, inventory }: UsableToken,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, storage }) => {
+  return async (dispatch, getState, { services, storage, flushUserData }) => {
     const connection = selectConnection(getState(), connectionId);
     if (connection === undefined) {
       return;
@@ -68,8 +68,14 @@ export function replaceToken(
     await removeConnectionCaches(storage, connectionId);
     dispatch(tokenReplaced({ ...identity, connectionId, tokenRef }));
     dispatch(providerApi.util.resetApiState());
-    await dispatch(inventoryQuery.setData({ connectionId }, inventory));
-    await services.tokenStorage.deleteToken(connection.tokenRef);
+    const [isPersisted] = await Promise.all([
+      flushUserData(),
+      dispatch(inventoryQuery.setData({ connectionId }, inventory)),
+    ]);
+    // Until the write succeeds, the stored connection still references the old token.
+    if (isPersisted) {
+      await services.tokenStorage.deleteToken(connection.tokenRef);
+    }
   };
 }
 

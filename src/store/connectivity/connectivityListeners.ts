@@ -6,6 +6,8 @@ import { inventoryQuery } from '../zones/inventoryQuery';
 import { networkChanged, reachabilityChanged } from './connectivitySlice';
 
 export const REACHABILITY_RETRY_INTERVAL_MS = 3000;
+// A read that never gets an answer disables changes again each time that it is repeated.
+export const UNANSWERED_RETRY_INTERVAL_MS = 60_000;
 
 /** Refetches the visible data when the network returns and when the app leaves the background. */
 export function subscribeToConnectivity(): AppThunk<Unsubscribe> {
@@ -37,24 +39,36 @@ export function subscribeToConnectivity(): AppThunk<Unsubscribe> {
 
 /** Retries a read while the provider is unreachable, then repeats the reads that got no response. */
 export function startConnectivityListeners(startListening: StartListening): void {
+  let nextRepeatTime = -Infinity;
   startListening({
     actionCreator: reachabilityChanged,
     async effect(
       { payload: isReachable },
       { cancelActiveListeners, dispatch, extra, getState, pause },
     ) {
+      const { appLifecycle, clock } = extra.services;
       cancelActiveListeners();
       if (isReachable) {
+        const delayMs = nextRepeatTime - clock.getMonotonicTime();
+        if (delayMs > 0) {
+          await pause(clock.sleep(delayMs));
+        }
+        nextRepeatTime = clock.getMonotonicTime() + UNANSWERED_RETRY_INTERVAL_MS;
         dispatch(providerApi.util.invalidateTags(['Unanswered']));
         return;
       }
       while (!getState().connectivity.isProviderReachable) {
-        await pause(extra.services.clock.sleep(REACHABILITY_RETRY_INTERVAL_MS));
+        await pause(clock.sleep(REACHABILITY_RETRY_INTERVAL_MS));
         const connection = selectActiveConnection(getState());
         if (connection === undefined) {
           return;
         }
-        await pause(dispatch(inventoryQuery.refetch({ connectionId: connection.id })));
+        if (
+          getState().connectivity.isNetworkAvailable &&
+          appLifecycle.getStatus() !== 'background'
+        ) {
+          await pause(dispatch(inventoryQuery.refetch({ connectionId: connection.id })));
+        }
       }
     },
   });

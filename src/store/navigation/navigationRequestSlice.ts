@@ -13,7 +13,13 @@ export interface NavigationRequest {
   connectionId?: string;
 }
 
-const initialState: { pending: NavigationRequest | null } = { pending: null };
+interface NavigationRequestState {
+  pending: NavigationRequest | null;
+  /** Part of the root navigation key: an increment discards every screen. */
+  resetCount: number;
+}
+
+const initialState: NavigationRequestState = { pending: null, resetCount: 0 };
 
 /** A destination that opens once the app is unlocked and shows the right connection and account. */
 export const navigationRequestSlice = createSlice({
@@ -26,7 +32,11 @@ export const navigationRequestSlice = createSlice({
     navigationRequestHandled(state) {
       state.pending = null;
     },
+    screensDiscarded(state) {
+      state.resetCount += 1;
+    },
   },
 });
 
-export const { navigationRequested, navigationRequestHandled } = navigationRequestSlice.actions;
+export const { navigationRequested, navigationRequestHandled, screensDiscarded } =
+  navigationRequestSlice.actions;

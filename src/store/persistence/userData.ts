@@ -1,9 +1,10 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { getStoredState, persistReducer, type PersistedState } from 'redux-persist';
+import { getStoredState, KEY_PREFIX, persistReducer, type PersistedState } from 'redux-persist';
 
 import type { ChunkedStorage } from '../../services/storage/chunkedStorage';
 import { rootReducer } from '../rootReducer';
 import type { RootState } from '../storeTypes';
+import { userDataSchema } from './userDataSchema';
 
 const STORAGE_KEY = 'userData';
 const FORMAT_VERSION = 1;
@@ -16,10 +17,18 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'zoneChoices',
 ];
 
-/** Resolves `undefined` on a first launch. Rejects when the data is unreadable or too new. */
+/** Resolves `undefined` on a first launch. Rejects when the data is unreadable, malformed or too new. */
 export async function readUserData(storage: ChunkedStorage): Promise<PersistedState> {
   const userData = (await getStoredState({ key: STORAGE_KEY, storage })) as PersistedState;
-  if (userData !== undefined && userData._persist.version > FORMAT_VERSION) {
+  if (userData === undefined) {
+    // redux-persist reports an empty value, or chunks without their header, as no value.
+    if ((await storage.listKeys('')).some(key => key.endsWith(KEY_PREFIX + STORAGE_KEY))) {
+      throw new Error(`Stored value for key "${STORAGE_KEY}" is empty or incomplete`);
+    }
+    return undefined;
+  }
+  userDataSchema.parse(userData);
+  if (userData._persist.version > FORMAT_VERSION) {
     throw new Error(
       `Stored format version ${userData._persist.version} is newer than supported version ${FORMAT_VERSION}`,
     );
