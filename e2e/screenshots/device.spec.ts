@@ -1,0 +1,51 @@
+import { launchUnlocked, lockApp, openLink, startDraft } from '../support/device';
+import { defineScreenshots } from '../support/screenshots';
+
+async function relaunchWithEntry(app, key, value) {
+  await app.launch();
+  await app.getControl('button', /^Available products, \d+/).waitFor();
+  await app.page.evaluate(entry => window.preview.services.keyValueStorage.setItems(entry), {
+    [key]: value,
+  });
+  await app.relaunch();
+}
+
+async function openStorageError(app) {
+  await relaunchWithEntry(app, 'persist:userData', '2');
+  await app.getText('Reset Edgehelm').waitFor();
+}
+
+defineScreenshots('device', {
+  async locked(app) {
+    await launchUnlocked(app);
+    await lockApp(app);
+  },
+  async 'unlock-failed'(app) {
+    await launchUnlocked(app);
+    await lockApp(app, 'failed');
+  },
+  async 'privacy-cover'(app) {
+    await launchUnlocked(app);
+    await app.page.evaluate(() => window.preview.services.appLifecycle.status.set('inactive'));
+  },
+  async 'link-not-found'(app) {
+    await launchUnlocked(app);
+    await openLink(app, 'app://zone/unknown');
+    await app.getText('Not found in this connection').waitFor();
+  },
+  async 'link-over-draft'(app) {
+    await launchUnlocked(app);
+    await startDraft(app);
+    await openLink(app, 'app://zone/unknown');
+    await app.getText('Discard and open').waitFor();
+  },
+  'storage-error': openStorageError,
+  async 'storage-reset'(app) {
+    await openStorageError(app);
+    await app.press('Reset Edgehelm');
+  },
+  async 'activity-repair'(app) {
+    await relaunchWithEntry(app, 'activity/0', '1');
+    await app.getText('Repair Activity?').waitFor();
+  },
+});
