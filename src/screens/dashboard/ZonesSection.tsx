@@ -6,9 +6,13 @@ import { formatZonePlan, getZoneStatus } from '../../containers';
 import { needsAttention, type Zone } from '../../core/zone/zone';
 import { useAppNavigation, useAppSelector, useConnectionId } from '../../hooks';
 import { getTranslator } from '../../i18n';
+import { formatCount } from '../../i18n/format';
 import { selectRecentZoneIds } from '../../store/zones/zoneChoicesSlice';
+import { Sparkline } from '../analytics/Sparkline';
+import { useHourlyRequests } from '../analytics/useHourlyRequests';
 
 const t = getTranslator('dashboard');
+const tAnalytics = getTranslator('analytics');
 const tZones = getTranslator('zones');
 
 const MAX_RECENT_ZONE_COUNT = 3;
@@ -30,6 +34,28 @@ function describeZone(zone: Zone): string {
   return zone.paused ? tZones('attention.paused') : formatZonePlan(zone);
 }
 
+function formatRequestTotal(hourlyRequests: readonly number[]): string {
+  const count = hourlyRequests.reduce((total, requests) => total + requests, 0);
+  return tAnalytics('dailyRequests', { count, total: formatCount(count) });
+}
+
+function ZoneRow({ zone }: { zone: Zone }): ReactElement {
+  const navigation = useAppNavigation();
+  const hourlyRequests = useHourlyRequests(zone);
+  return (
+    <ListRow
+      icon={Globe}
+      iconTone={getZoneStatus(zone).tone}
+      title={zone.displayName}
+      subtitle={hourlyRequests ? formatRequestTotal(hourlyRequests) : describeZone(zone)}
+      maxLineCount={2}
+      trailing={hourlyRequests && <Sparkline hourlyRequests={hourlyRequests} />}
+      hasChevron={hourlyRequests === undefined}
+      onPress={() => navigation.navigate('ZoneDetail', { zoneId: zone.id })}
+    />
+  );
+}
+
 export function ZonesSection({
   zones,
   onSeeAll,
@@ -37,7 +63,6 @@ export function ZonesSection({
   zones: readonly Zone[];
   onSeeAll: () => void;
 }): ReactElement {
-  const navigation = useAppNavigation();
   const connectionId = useConnectionId();
   const recentZoneIds = useAppSelector(state => selectRecentZoneIds(state, connectionId));
   const maxZoneCount = MAX_ZONE_COUNTS[usePane().isWide ? 'wide' : 'narrow'];
@@ -49,15 +74,7 @@ export function ZonesSection({
     <Section title={t('zones')} action={{ label: t('seeAll'), onPress: onSeeAll }}>
       <RowGroup>
         {shownZones.map(zone => (
-          <ListRow
-            key={zone.id}
-            icon={Globe}
-            iconTone={getZoneStatus(zone).tone}
-            title={zone.displayName}
-            subtitle={describeZone(zone)}
-            maxLineCount={2}
-            onPress={() => navigation.navigate('ZoneDetail', { zoneId: zone.id })}
-          />
+          <ZoneRow key={zone.id} zone={zone} />
         ))}
       </RowGroup>
     </Section>

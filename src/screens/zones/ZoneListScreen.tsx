@@ -3,7 +3,6 @@ import { useMemo, type ReactElement } from 'react';
 
 import {
   ChipGroup,
-  ListRow,
   ListScreen,
   NoMatchState,
   PageTitle,
@@ -11,7 +10,7 @@ import {
   TextButton,
   type Option,
 } from '../../components';
-import { formatZonePlan, getZoneStatus, QueryFallback, StatusBanners } from '../../containers';
+import { QueryFallback, StatusBanners } from '../../containers';
 import { searchZones } from '../../core/zone/searchZones';
 import { countZonesByStatus, type Zone, type ZoneStatus } from '../../core/zone/zone';
 import {
@@ -28,6 +27,8 @@ import { inventoryQuery } from '../../store/zones/inventoryQuery';
 import type { ScreenProps } from '../../types/routes';
 import { NoZonesState } from './NoZonesState';
 import { OtherZoneMatches, useOtherZoneMatches } from './OtherZoneMatches';
+import { useVisibleIndexes } from './useVisibleIndexes';
+import { ZoneListRow } from './ZoneListRow';
 
 const t = getTranslator('zones');
 const tCommon = getTranslator('common');
@@ -52,6 +53,7 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
   const selectedZoneId = useSelectedRouteParams('ZoneDetail')?.zoneId;
   const [searchText, setSearchText] = useListFilter('zones/search', '');
   const [statusFilter, setStatusFilter] = useListFilter<StatusFilter>('zones/status', 'all');
+  const { visibleIndexes, onViewableItemsChanged } = useVisibleIndexes();
 
   const filterOptions = useMemo(() => getFilterOptions(zones), [zones]);
   const matchingZones = useMemo(
@@ -82,6 +84,7 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
       items={matchingZones}
       getKey={zone => zone.id}
       onRefresh={inventory.refetch}
+      onViewableItemsChanged={onViewableItemsChanged}
       emptyState={otherMatches.length > 0 ? null : renderEmptyState()}
       header={
         <>
@@ -107,12 +110,9 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
         </>
       }
       renderRow={zone => (
-        <ListRow
-          title={zone.displayName}
-          subtitle={formatZonePlan(zone)}
-          status={getZoneStatus(zone)}
-          maxLineCount={2}
-          hasChevron={false}
+        <ZoneListRow
+          zone={zone}
+          isVisible={visibleIndexes.some(index => matchingZones[index] === zone)}
           isSelected={zone.id === selectedZoneId}
           onPress={() => navigation.navigate('ZoneDetail', { zoneId: zone.id })}
         />
