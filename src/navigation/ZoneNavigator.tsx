@@ -1,26 +1,20 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl, useScreenPadding } from '../components';
 import type { ZoneScope } from '../core/scope/providerScope';
 import type { ZoneTab } from '../core/zone/zone';
 import { useAppDispatch, useAppSelector } from '../hooks';
-import { getTranslator } from '../i18n';
 import { ZoneDetailScreen } from '../screens/zoneDetail/ZoneDetailScreen';
+import { ZoneHeader } from '../screens/zoneDetail/ZoneHeader';
 import type { ZoneTabProps } from '../screens/zoneDetail/zoneTabProps';
 import { ZONE_TAB_NAMES, ZONE_TABS } from '../screens/zoneDetail/zoneTabs';
 import { selectConnection } from '../store/connections/connectionsSlice';
 import { selectPermissionState } from '../store/permissions/permissionSelectors';
 import { preferencesChanged } from '../store/preferences/preferencesSlice';
 import type { RootState } from '../store/storeTypes';
-import { spacing } from '../theme';
 import type { ScreenProps } from '../types/routes';
 
-const t = getTranslator('zones');
-
 const Tab = createBottomTabNavigator<Record<ZoneTab, undefined>>();
-const TAB_OPTIONS = ZONE_TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }));
 
 /** Selects the last-used tab that the token may use. A zone is added by id in order to purge it. */
 function selectInitialTab(state: RootState, scope: ZoneScope): ZoneTab {
@@ -33,7 +27,12 @@ function selectInitialTab(state: RootState, scope: ZoneScope): ZoneTab {
   return [preferredTab, ...ZONE_TAB_NAMES].find(isAllowed) ?? preferredTab;
 }
 
-function ZoneTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+function ZoneTabBar({
+  state,
+  navigation,
+  zone,
+  scope,
+}: BottomTabBarProps & ZoneTabProps): ReactElement {
   const dispatch = useAppDispatch();
 
   function selectTab(tab: ZoneTab): void {
@@ -42,13 +41,12 @@ function ZoneTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <View style={[styles.tabBar, useScreenPadding()]}>
-      <SegmentedControl
-        options={TAB_OPTIONS}
-        value={ZONE_TAB_NAMES[state.index]}
-        onChange={selectTab}
-      />
-    </View>
+    <ZoneHeader
+      zone={zone}
+      scope={scope}
+      activeTab={ZONE_TAB_NAMES[state.index]}
+      onSelectTab={selectTab}
+    />
   );
 }
 
@@ -58,7 +56,7 @@ function ZoneTabs(props: ZoneTabProps): ReactElement {
     <Tab.Navigator
       initialRouteName={initialTab}
       backBehavior="none"
-      tabBar={tabBarProps => <ZoneTabBar {...tabBarProps} />}
+      tabBar={tabBarProps => <ZoneTabBar {...tabBarProps} {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
     >
       {ZONE_TAB_NAMES.map(name => {
@@ -78,5 +76,3 @@ export function ZoneNavigator({ route }: ScreenProps<'ZoneDetail'>): ReactElemen
     <ZoneDetailScreen zoneId={route.params.zoneId} renderTabs={props => <ZoneTabs {...props} />} />
   );
 }
-
-const styles = StyleSheet.create({ tabBar: { paddingBottom: spacing.sm } });

@@ -1,12 +1,13 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 
-import { DetailSkeleton, NotFoundState, Screen, useScreenPadding, VStack } from '../../components';
+import { DetailSkeleton, NotFoundState, Screen, usePane, useWindowLayout } from '../../components';
 import { QueryFallback, StatusBanners } from '../../containers';
 import type { Zone } from '../../core/zone/zone';
 import {
   useAccountScope,
   useAppDispatch,
+  useAppNavigation,
   useProviderQuery,
   useScreenTitle,
   useZone,
@@ -14,30 +15,39 @@ import {
 } from '../../hooks';
 import { inventoryQuery } from '../../store/zones/inventoryQuery';
 import { zoneOpened } from '../../store/zones/zoneChoicesSlice';
-import { spacing } from '../../theme';
-import { HealthStrip } from '../health/HealthStrip';
+import { PageTitleContext } from './PageTitleContext';
 import type { ZoneTabProps } from './zoneTabProps';
 
 type RenderTabs = (props: ZoneTabProps) => ReactNode;
 
+/** Beside the Zones List there is nothing to go back to, so a large title replaces the header. */
+function useHasPageTitle(): boolean {
+  const navigation = useAppNavigation();
+  const routeKey = useRoute().key;
+  const { isWide } = usePane();
+  const { isShort } = useWindowLayout();
+  const followsZoneList = useNavigationState(
+    ({ routes }) => routes[0]?.name === 'ZoneList' && routes[1]?.key === routeKey,
+  );
+  const hasPageTitle = followsZoneList && isWide && !isShort;
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerShown: !hasPageTitle });
+  }, [hasPageTitle, navigation]);
+  return hasPageTitle;
+}
+
 function ZoneContent({ zone, renderTabs }: { zone: Zone; renderTabs: RenderTabs }): ReactElement {
   const dispatch = useAppDispatch();
   const scope = useZoneScope(zone);
+  const hasPageTitle = useHasPageTitle();
   useEffect(() => {
     dispatch(zoneOpened(scope));
   }, [dispatch, scope]);
 
-  return (
-    <VStack gap="none" isFlexible>
-      <VStack style={[styles.health, useScreenPadding()]}>
-        <HealthStrip zone={zone} scope={scope} />
-      </VStack>
-      {renderTabs({ zone, scope })}
-    </VStack>
-  );
+  return <PageTitleContext value={hasPageTitle}>{renderTabs({ zone, scope })}</PageTitleContext>;
 }
 
-/** Resolves `zoneId` in the active connection, and shows the zone's health above its tabs. */
+/** Resolves `zoneId` in the active connection, and shows the zone's tabs. */
 export function ZoneDetailScreen({
   zoneId,
   renderTabs,
@@ -64,7 +74,3 @@ export function ZoneDetailScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  health: { paddingTop: spacing.xs, paddingBottom: spacing.sm + spacing.xxs },
-});
