@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 
 import type { AppServices } from '../services/appServices';
 import { createChunkedStorage } from '../services/storage/chunkedStorage';
+import { deleteExportedFiles } from './activity/exportActivity';
 import {
   startConnectivityListeners,
   subscribeToConnectivity,
@@ -66,6 +67,7 @@ export async function createAppStore(services: AppServices): Promise<StoreHandle
   const persistor = persistStore(store, null, () => onRehydrated());
   await rehydration;
   store.dispatch(permissionsRestored(permissions));
+  void store.dispatch(deleteExportedFiles());
 
   async function flushUserData(): Promise<boolean> {
     const { writeFailureCount } = store.getState().storageStatus;

@@ -10,6 +10,15 @@ import { createActivityReport } from './activityReport';
 
 export type ExportOutcome = 'shared' | 'cancelled' | 'failed' | 'empty' | 'limitReached';
 
+/** Resolves whether the files are gone. A failure is retried at the next launch or export. */
+export function deleteExportedFiles(): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, { services }) =>
+    services.fileSharing.deleteTemporaryFiles().then(
+      () => true,
+      () => false,
+    );
+}
+
 /** Opens the share sheet with a report of `entries`. Only `shared` counts against the limit. */
 export function exportActivity(
   entries: readonly ActivityEntry[],
@@ -24,8 +33,8 @@ export function exportActivity(
       return 'limitReached';
     }
 
+    await dispatch(deleteExportedFiles());
     try {
-      await services.fileSharing.deleteTemporaryFiles();
       const outcome = await services.fileSharing.shareFile(
         createActivityReport(entries, currentTime),
       );
