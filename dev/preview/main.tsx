@@ -7,12 +7,22 @@ import { DeviceFrame, DeviceSafeAreaProvider } from './DeviceFrame';
 import { isCaptureMode, isKeyboardSimulated } from './deviceLayout';
 import { DevPanel } from './DevPanel';
 
+// localStorage holds about 5 million characters, fewer than a full activity log needs.
+const MAX_STORED_LENGTH = 4_500_000;
+
+function serializeEntries(entries: Map<string, string>): string {
+  const json = JSON.stringify([...entries]);
+  return json.length <= MAX_STORED_LENGTH
+    ? json
+    : JSON.stringify([...entries].filter(([key]) => !key.includes('activity/')));
+}
+
 /** Restores `entries` from the browser, and saves them when the page unloads. */
 function persistAcrossReloads(storageKey: string, entries: Map<string, string>): void {
   const storedEntries = JSON.parse(localStorage.getItem(storageKey) ?? '[]') as [string, string][];
   storedEntries.forEach(([key, value]) => entries.set(key, value));
   window.addEventListener('pagehide', () =>
-    localStorage.setItem(storageKey, JSON.stringify([...entries])),
+    localStorage.setItem(storageKey, serializeEntries(entries)),
   );
 }
 
