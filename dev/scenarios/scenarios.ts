@@ -6,6 +6,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import { ACCOUNT_IDS, ZONE_IDS } from '../server/fixtureIds';
 import { TEST_TOKENS, type TestTokenName } from '../server/testTokens';
 import { connectTestToken } from './connectTestToken';
+import { storeSampleActivity } from './sampleActivity';
 
 export interface Scenario {
   name: string;
@@ -35,8 +36,8 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'agency',
     description: 'Pro, with two connections, 12 zones and pinned tools',
-    async prepare(store, { billing }) {
-      billing.subscription.set('active');
+    async prepare(store, services) {
+      services.billing.subscription.set('active');
       await connectTestToken(store, 'default');
       const connectionId = await connectTestToken(store, 'agency');
       const scope = {
@@ -47,6 +48,7 @@ export const SCENARIOS: Scenario[] = [
       store.dispatch(zoneOpened(scope));
       store.dispatch(catalogZoneSelected(scope));
       AGENCY_PINS.forEach(itemKey => store.dispatch(itemPinned(itemKey)));
+      await storeSampleActivity(store, services, 45);
     },
   },
   { name: 'fresh', description: 'A first launch', prepare: () => Promise.resolve() },
@@ -59,7 +61,6 @@ export const SCENARIOS: Scenario[] = [
       'zoneScoped',
       'accountOwned',
       'noZones',
-      'large',
     ] as const
   ).map(createTokenScenario),
   {
@@ -73,6 +74,14 @@ export const SCENARIOS: Scenario[] = [
       store.dispatch(
         preferencesChanged({ appLock: true, notifyOnFailure: true, notifyZoneStatus: true }),
       );
+    },
+  },
+  {
+    name: 'large',
+    description: '500 zones, 3,500 DNS records and 10,000 activity entries',
+    async prepare(store, services) {
+      await connectTestToken(store, 'large');
+      await storeSampleActivity(store, services, 10_000);
     },
   },
 ];
