@@ -1,0 +1,85 @@
+import type { Status } from '../../../components';
+import type { FieldValue } from '../../../core/change/fieldChanges';
+import { getTranslator } from '../../../i18n';
+import { formatDuration, formatList, formatUnknownValue } from '../../../i18n/format';
+import type { HealthCheck } from '../../../services/provider/healthChecks';
+import { getDefaultPort, type CheckFormValues } from './formValues';
+
+const t = getTranslator('healthChecks');
+const tCommon = getTranslator('common');
+
+const STATUSES = [
+  { name: 'healthy', tone: 'success' },
+  { name: 'unhealthy', tone: 'danger' },
+  { name: 'suspended', tone: 'neutral' },
+  { name: 'unknown', tone: 'accent' },
+] as const;
+
+export const REGION_OPTIONS = Object.entries(t('regions', { returnObjects: true })).map(
+  ([value, label]) => ({ value, label }),
+);
+
+export function describeStatus(check: HealthCheck): Status & { explanation?: string } {
+  // `suspended` decides, because `status` can lag behind a pause or a resume.
+  const reportedName = check.status === 'suspended' ? 'unknown' : (check.status ?? 'unknown');
+  const status = STATUSES.find(
+    ({ name }) => name === (check.suspended ? 'suspended' : reportedName),
+  );
+  if (status === undefined) {
+    return { label: formatUnknownValue(check.status), tone: 'neutral' };
+  }
+  const advice = t(`statuses.${status.name}.explanation`);
+  const reason = status.name === 'unhealthy' && check.failure_reason?.replace(/\.$/, '');
+  return {
+    label: t(`statuses.${status.name}.label`),
+    tone: status.tone,
+    explanation: reason ? t('failure', { reason, advice }) : advice,
+  };
+}
+
+function formatRegions(regions: string[]): string {
+  const labels = regions.map(
+    region =>
+      REGION_OPTIONS.find(({ value }) => value === region)?.label ?? formatUnknownValue(region),
+  );
+  return formatList(labels) || t('automaticRegion');
+}
+
+export function describeProtocol({
+  type,
+  port,
+  path,
+  expectedCodes,
+}: CheckFormValues): FieldValue[] {
+  const httpFields = [
+    { label: t('fields.path'), value: path },
+    { label: t('fields.expectedCodes'), value: expectedCodes },
+  ];
+  return [
+    { label: t('fields.type'), value: type },
+    { label: t('fields.port'), value: port || getDefaultPort(type) },
+    ...(type === 'TCP' ? [] : httpFields),
+  ];
+}
+
+export function describeSchedule({
+  interval,
+  failureCount,
+  regions,
+}: CheckFormValues): FieldValue[] {
+  return [
+    { label: t('fields.interval'), value: formatDuration(interval) },
+    { label: t('fields.failureCount'), value: t('failureCount', { count: failureCount }) },
+    { label: t('fields.regions'), value: formatRegions(regions) },
+  ];
+}
+
+export function describeCheck(values: CheckFormValues): FieldValue[] {
+  return [
+    { label: tCommon('name'), value: values.name },
+    { label: t('fields.address'), value: values.address },
+    ...describeProtocol(values),
+    ...describeSchedule(values),
+    { label: t('fields.description'), value: values.description },
+  ];
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { ChangeRow, useConfirmChange, type ChangeConfirmation } from '../../containers';
+
+interface ConfirmationRowProps {
+  confirmation: ChangeConfirmation;
+  subtitle?: string;
+  onSuccess?: () => void;
+}
+
+/** A `ChangeRow` that opens `confirmation`, and takes its label, icon and permission from it. */
+export function ConfirmationRow({
+  confirmation,
+  subtitle,
+  onSuccess,
+}: ConfirmationRowProps): ReactElement {
+  const confirmChange = useConfirmChange();
+  const { change, confirmLabel, icon, isDestructive } = confirmation;
+  return (
+    <ChangeRow
+      scope={change.scope}
+      permission={change.permission}
+      icon={icon}
+      title={confirmLabel}
+      subtitle={subtitle}
+      isDestructive={isDestructive}
+      onPress={() => confirmChange({ onSuccess, ...confirmation })}
+    />
+  );
+}
