@@ -1,3 +1,5 @@
 import type { WorkspaceItem } from '../shared';
+import { loadBalancerPoolsItem } from './loadBalancerPools';
+import { waitingRoomsItem } from './waitingRooms';
 
-export const trafficItems: WorkspaceItem[] = [];
+export const trafficItems: WorkspaceItem[] = [loadBalancerPoolsItem, waitingRoomsItem];

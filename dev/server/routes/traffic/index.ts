@@ -1,3 +1,5 @@
 import type { RouteApp } from '../../http/context';
+import { poolRoutes } from './pools';
+import { waitingRoomRoutes } from './waitingRooms';
 
-export const trafficRouteApps: RouteApp[] = [];
+export const trafficRouteApps: RouteApp[] = [poolRoutes, waitingRoomRoutes];

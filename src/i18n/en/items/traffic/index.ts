@@ -1,1 +1,4 @@
-export const trafficNamespaces = {};
+import { loadBalancerPools } from './loadBalancerPools';
+import { waitingRooms } from './waitingRooms';
+
+export const trafficNamespaces = { loadBalancerPools, waitingRooms };

@@ -1,0 +1,125 @@
+export const waitingRooms = {
+  title: 'Waiting rooms',
+  description: 'Queue visitors at busy times',
+  keywords:
+    'Waiting Room, virtual queue, queue visitors, traffic spike, ticket sale, product launch, limit visitors, overload',
+  summary_one: '{{count}} room',
+  summary_other: '{{count}} rooms',
+  empty: {
+    title: 'No waiting rooms',
+    message: 'When a page gets too busy, let extra visitors wait in line so that it stays up.',
+  },
+  add: 'Add room',
+  edit: 'Edit room',
+  detailTitle: 'Waiting room',
+  statuses: {
+    not_queueing: {
+      label: 'No queue',
+      explanation: 'Traffic is below your limits, so everyone goes straight in.',
+    },
+    queueing: {
+      label: 'Queueing',
+      explanation: 'Visitors are waiting in line. Raise the limits if your server can take more.',
+    },
+    event_prequeueing: {
+      label: 'Event queue',
+      explanation: 'Visitors are lining up for a scheduled event.',
+    },
+    queueAll: {
+      label: 'Holding everyone',
+      explanation: 'No new visitor gets in until you let them in again.',
+    },
+    suspended: {
+      label: 'Paused',
+      explanation: 'Everyone goes straight to your server, however busy it is.',
+    },
+    enabled: {
+      label: 'On',
+      explanation: 'Visitors wait in line whenever traffic is above your limits.',
+    },
+  },
+  queue: {
+    title: 'Visitors',
+    titleAt: 'Visitors at {{time}}',
+    refresh: 'Refresh',
+    waiting: 'In line',
+    waitTime: 'Longest wait',
+    minutes: '{{minutes}} min',
+    active: 'On the site',
+    occupancy: '{{activeCount}} of {{maxCount}}',
+  },
+  settings: 'Settings',
+  fields: {
+    address: 'Page',
+    description: 'Note',
+    maxActiveCount: 'Visitors at once',
+    admissionsPerMinute: 'New visitors per minute',
+    sessionMinutes: 'Keep a visitor’s spot for',
+    order: 'Order',
+  },
+  methods: {
+    fifo: 'First come, first served',
+    random: 'Random',
+    passthrough: 'Everyone passes',
+    reject: 'Everyone is turned away',
+  },
+  form: {
+    newTitle: 'New waiting room',
+    pageQuestion: 'Which page needs a queue?',
+    limitsQuestion: 'How many visitors can it take?',
+    limitsHint:
+      'Visitors above either limit wait in line. About 75% of what your server can handle is a good start.',
+    addressHint: 'Pages below it are covered too.',
+    invalidAddress: 'Enter an address such as {{zoneName}}/tickets, without * or a port',
+    nameHint: 'For example ticket-sale. Visitors don’t see it.',
+    invalidName: 'Use only letters, digits, hyphens and underscores',
+    minimumHint: 'At least 200.',
+    rateAboveCapacity: 'This can’t be more than the visitors at once',
+    sessionHint: 'Someone who comes back later has to queue again.',
+    minutes: 'minutes',
+    effect:
+      'Queue visitors to {{address}} above {{maxActiveCount}} at once or {{admissionsPerMinute}} new ones a minute.',
+    foreignHostWarning:
+      'This page isn’t part of {{zoneName}}. The room works only if it’s one of the zone’s custom hostnames.',
+    submit: 'Save room',
+    saved: 'Waiting room saved',
+  },
+  enableQueueAll: {
+    action: 'Hold everyone',
+    title: 'Hold everyone in {{name}}?',
+    message:
+      'Every new visitor to {{address}} waits in line, and nobody gets in until you allow it.',
+    done: 'Holding every new visitor',
+    activity: 'Hold every visitor in waiting room {{name}}',
+  },
+  disableQueueAll: {
+    action: 'Let visitors in',
+    title: 'Let visitors in from {{name}}?',
+    message: 'Visitors reach {{address}} again, as fast as your limits allow.',
+    done: 'Letting visitors in',
+    activity: 'Let visitors in from waiting room {{name}}',
+  },
+  suspend: {
+    action: 'Pause room',
+    title: 'Pause {{name}}?',
+    message: 'Everyone in line goes to {{address}} at once, which can overload your server.',
+    done: 'Waiting room paused',
+    activity: 'Pause waiting room {{name}}',
+  },
+  resume: {
+    action: 'Resume room',
+    title: 'Resume {{name}}?',
+    message: 'Visitors to {{address}} wait in line again when it’s busy.',
+    queueAllWarning: 'This room is set to hold everyone, so no new visitor will get in.',
+    done: 'Waiting room resumed',
+    activity: 'Resume waiting room {{name}}',
+  },
+  remove: {
+    action: 'Delete room',
+    title: 'Delete {{name}}?',
+    message: 'Its settings are lost, and everyone goes straight to {{address}}.',
+    done: 'Waiting room deleted',
+    activity: 'Delete waiting room {{name}}',
+  },
+  activity: { create: 'Add waiting room {{name}}', update: 'Edit waiting room {{name}}' },
+} as const;
