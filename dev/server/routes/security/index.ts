@@ -1,4 +1,5 @@
 import type { RouteApp } from '../../http/context';
+import { botManagementRoutes } from './botManagement';
 import { ipAccessRuleRoutes } from './ipAccessRules';
 
-export const securityRouteApps: RouteApp[] = [ipAccessRuleRoutes];
+export const securityRouteApps: RouteApp[] = [botManagementRoutes, ipAccessRuleRoutes];

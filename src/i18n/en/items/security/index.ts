@@ -1,3 +1,6 @@
+import { botProtection } from './botProtection';
 import { ipAccessRules } from './ipAccessRules';
+import { securityEvents } from './securityEvents';
+import { underAttackMode } from './underAttackMode';
 
-export const securityNamespaces = { ipAccessRules };
+export const securityNamespaces = { botProtection, ipAccessRules, securityEvents, underAttackMode };
