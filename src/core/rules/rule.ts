@@ -47,6 +47,7 @@ export interface ActionParameters {
   origin?: { host?: string; port?: number };
   host_header?: string;
   sni?: { value?: string };
+  response?: { headers?: unknown[] };
   ruleset?: string;
   phases?: string[];
 }
@@ -59,13 +60,19 @@ interface RateLimit {
   counting_expression?: string;
 }
 
+/** What the rules of a ruleset and page rules have in common. */
+export interface BaseDefinition {
+  /** Defaults to `true`. */
+  enabled?: boolean;
+}
+
+export type StoredRule<Definition> = Definition & { id: string; last_updated?: string | null };
+
 /** The writable fields of a rule. */
-export interface RuleDefinition {
+export interface RuleDefinition extends BaseDefinition {
   action: string;
   expression: string;
   description?: string | null;
-  /** Defaults to `true`. */
-  enabled?: boolean;
   action_parameters?: ActionParameters | null;
   ratelimit?: RateLimit | null;
   logging?: { enabled: boolean };
@@ -73,14 +80,38 @@ export interface RuleDefinition {
   ref?: string;
 }
 
-export interface Rule extends RuleDefinition {
-  id: string;
-  last_updated?: string | null;
-}
+export type Rule = StoredRule<RuleDefinition> & { version?: string; categories?: string[] };
 
 export interface Ruleset {
   /** `null` when the zone has no ruleset for the phase yet. */
   id: string | null;
   /** In execution order. */
   rules: Rule[];
+}
+
+const HEADER_FIELD_PATTERN = /http\.(cookie|(request|response)\.(headers|cookies))/;
+
+export function isRuleEnabled({ enabled }: BaseDefinition): boolean {
+  return enabled !== false;
+}
+
+/** Removes the read-only fields, and keeps every field that the app does not know. */
+export function toRuleDefinition(rule: Rule): RuleDefinition {
+  const { id, version, last_updated, categories, ...definition } = rule;
+  return definition;
+}
+
+/** A header or cookie value can be a credential, so such a rule is never stored on the device. */
+export function hasHeaderValue(definition: RuleDefinition): boolean {
+  const parameters = definition.action_parameters;
+  return (
+    // A text search also covers the expressions inside an action, and those that do not parse.
+    HEADER_FIELD_PATTERN.test(JSON.stringify(definition)) ||
+    Object.values(parameters?.headers ?? {}).some(({ operation }) => operation !== 'remove') ||
+    Boolean(
+      parameters?.host_header ??
+      parameters?.response?.headers ??
+      parameters?.cache_key?.custom_key?.header?.contains,
+    )
+  );
 }

@@ -1,39 +1,29 @@
 import { catchErrorKinds } from '../../core/errors/providerError';
 import type { Rule, RuleDefinition, Ruleset, RulesetPhase } from '../../core/rules/rule';
 import { encodePath, type ProviderClient } from './client';
+import type { RuleEditor } from './ruleEditor';
 
 interface RulesetResponse {
   id: string;
-  rules?: Rule[] | null;
-}
-
-export interface RulesetAddress {
-  zoneId: string;
-  phase: RulesetPhase;
-  /** `null` only after the entry point has answered 404. */
-  rulesetId: string | null;
-}
-
-export interface RuleAddress {
-  zoneId: string;
-  rulesetId: string;
-  ruleId: string;
-}
-
-/** An empty `before` is the first position, and an empty `after` the last. */
-export type RulePosition = { before: string } | { after: string };
-
-interface WriteOptions {
-  /** Validates without saving. The resolved ruleset is then empty. */
-  isDryRun?: boolean;
+  rules?:
+    | (Omit<Rule, 'action' | 'expression'> & {
+        action?: string | null;
+        expression?: string | null;
+      })[]
+    | null;
 }
 
 function toRuleset(response: RulesetResponse | null): Ruleset {
-  return { id: response?.id ?? null, rules: response?.rules ?? [] };
+  const rules = (response?.rules ?? []).map(rule => ({
+    ...rule,
+    action: rule.action ?? '',
+    expression: rule.expression ?? '',
+  }));
+  return { id: response?.id ?? null, rules };
 }
 
-function getRulePath({ zoneId, rulesetId, ruleId }: RuleAddress): string {
-  return encodePath`/zones/${zoneId}/rulesets/${rulesetId}/rules/${ruleId}`;
+export function getEntryPointPath(zoneId: string, phase: RulesetPhase): string {
+  return encodePath`/zones/${zoneId}/rulesets/phases/${phase}/entrypoint`;
 }
 
 export async function getRuleset(
@@ -41,44 +31,54 @@ export async function getRuleset(
   zoneId: string,
   phase: RulesetPhase,
 ): Promise<Ruleset> {
-  const path = encodePath`/zones/${zoneId}/rulesets/phases/${phase}/entrypoint`;
-  return toRuleset(await catchErrorKinds(client.get<RulesetResponse>(path), 'notFound'));
+  const request = client.get<RulesetResponse>(getEntryPointPath(zoneId, phase));
+  return toRuleset(await catchErrorKinds(request, 'notFound'));
 }
 
-// PUT on the entry point would also create a missing ruleset, but it replaces every existing rule.
-export async function createRule(
+/** With `isDryRun`, the provider validates each write and saves nothing. */
+export async function loadRulesetEditor(
   client: ProviderClient,
-  { zoneId, phase, rulesetId }: RulesetAddress,
-  definition: RuleDefinition,
-  { isDryRun, position }: WriteOptions & { position?: RulePosition } = {},
-): Promise<Ruleset> {
+  zoneId: string,
+  phase: RulesetPhase,
+  { isDryRun }: { isDryRun?: true } = {},
+): Promise<RuleEditor<RuleDefinition>> {
+  const { id: rulesetId, rules } = await getRuleset(client, zoneId, phase);
   const query = { dry_run: isDryRun };
-  if (rulesetId === null) {
-    const body = { name: 'default', kind: 'zone', phase, rules: [definition] };
-    return toRuleset(await client.post(encodePath`/zones/${zoneId}/rulesets`, body, query));
+  const rulesetsPath = encodePath`/zones/${zoneId}/rulesets`;
+  const getRulesPath = (): string => rulesetsPath + encodePath`/${rulesetId ?? ''}/rules`;
+  const getRulePath = (ruleId: string): string => getRulesPath() + encodePath`/${ruleId}`;
+
+  function postRule(
+    definition: RuleDefinition,
+    nextRule: Rule | undefined,
+  ): Promise<RulesetResponse | null> {
+    // PUT on the entry point would create the ruleset too, but it replaces every existing rule.
+    if (rulesetId === null) {
+      return client.post(
+        rulesetsPath,
+        { name: 'default', kind: 'zone', phase, rules: [definition] },
+        query,
+      );
+    }
+    const position = nextRule && { before: nextRule.id };
+    return client.post(getRulesPath(), { ...definition, position }, query);
   }
-  const path = encodePath`/zones/${zoneId}/rulesets/${rulesetId}/rules`;
-  return toRuleset(await client.post(path, { ...definition, position }, query));
-}
 
-/** Despite its method, the request replaces the rule, so `definition` must be complete. */
-export async function updateRule(
-  client: ProviderClient,
-  address: RuleAddress,
-  definition: RuleDefinition,
-  { isDryRun }: WriteOptions = {},
-): Promise<Ruleset> {
-  return toRuleset(await client.patch(getRulePath(address), definition, { dry_run: isDryRun }));
-}
-
-export async function moveRule(
-  client: ProviderClient,
-  address: RuleAddress,
-  position: RulePosition,
-): Promise<Ruleset> {
-  return toRuleset(await client.patch(getRulePath(address), { position }));
-}
-
-export async function deleteRule(client: ProviderClient, address: RuleAddress): Promise<Ruleset> {
-  return toRuleset(await client.delete(getRulePath(address)));
+  return {
+    rules,
+    async createRule(definition, index = rules.length) {
+      const ruleset = toRuleset(await postRule(definition, rules[index]));
+      const addedRules = ruleset.rules.filter(({ id }) => !rules.some(rule => rule.id === id));
+      // The response is the whole ruleset, so a concurrent addition makes the new rule ambiguous.
+      return addedRules.length === 1 ? addedRules[0] : undefined;
+    },
+    // Despite its method, the request replaces the rule, so `definition` must be complete.
+    async updateRule(ruleId, definition) {
+      const ruleset = toRuleset(await client.patch(getRulePath(ruleId), definition, query));
+      return ruleset.rules.find(({ id }) => id === ruleId);
+    },
+    moveRule: (ruleId, index) =>
+      client.patch(getRulePath(ruleId), { position: { index: index + 1 } }, query),
+    deleteRule: ruleId => client.delete(getRulePath(ruleId), undefined, query),
+  };
 }

@@ -1,4 +1,5 @@
 import type { RouteApp } from '../../http/context';
+import { pageRuleRoutes } from './pageRules';
 import { rulesetRoutes } from './rulesets';
 
-export const rulesRouteApps: RouteApp[] = [rulesetRoutes];
+export const rulesRouteApps: RouteApp[] = [rulesetRoutes, pageRuleRoutes];

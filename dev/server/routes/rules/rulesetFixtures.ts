@@ -161,7 +161,7 @@ function createFixtures(zone: Zone): Partial<Record<Phase, RuleFields[]>> {
           characteristics: ['cf.colo.id', 'ip.src'],
           period: 60,
           requests_per_period: 100,
-          mitigation_timeout: 600,
+          mitigation_timeout: 3600,
         },
       },
     ],
