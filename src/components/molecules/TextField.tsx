@@ -22,6 +22,8 @@ export const LITERAL_INPUT_PROPS = {
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   label: string;
+  /** The label still names the input for screen readers. */
+  isLabelHidden?: boolean;
   /** Only `prose` lets the keyboard correct the text. `code` is monospace, and `secret` is masked. */
   variant?: 'literal' | 'prose' | 'code' | 'secret';
   /** Fixed text after the input, such as a unit. */
@@ -32,6 +34,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField({
   label,
+  isLabelHidden,
   hint,
   error,
   variant = 'literal',
@@ -46,7 +49,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View
         style={[
           fieldStyles.box,
