@@ -1,3 +1,4 @@
 import type { WorkspaceItem } from '../shared';
+import { networkSettingsItem } from './networkSettings';
 
-export const networkingItems: WorkspaceItem[] = [];
+export const networkingItems: WorkspaceItem[] = [networkSettingsItem];

@@ -1,1 +1,3 @@
-export const networkingNamespaces = {};
+import { networkSettings } from './networkSettings';
+
+export const networkingNamespaces = { networkSettings };
