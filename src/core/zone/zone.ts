@@ -52,7 +52,7 @@ export function toZoneFromManualZone(manualZone: ManualZone): Zone {
 }
 
 /** An unknown plan passes, so that the provider decides. */
-export function hasMinimumPlan(zone: Zone, minimumPlan: ZonePlan): boolean {
+export function hasMinimumPlan(zone: Pick<Zone, 'plan'>, minimumPlan: ZonePlan): boolean {
   return zone.plan === null || ZONE_PLANS.indexOf(zone.plan) >= ZONE_PLANS.indexOf(minimumPlan);
 }
 
