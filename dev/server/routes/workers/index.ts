@@ -1,3 +1,10 @@
 import type { RouteApp } from '../../http/context';
+import { pagesRoutes } from './pages';
+import { workerScriptRoutes } from './workers';
+import { zoneWorkerRouteRoutes } from './zoneRoutes';
 
-export const workersRouteApps: RouteApp[] = [];
+export const workersRouteApps: RouteApp[] = [
+  workerScriptRoutes,
+  zoneWorkerRouteRoutes,
+  pagesRoutes,
+];
