@@ -1,0 +1,16 @@
+import { ProviderRequestError, type ProviderError } from '../../../core/errors/providerError';
+
+/** Refuses a change before it is sent, in the form in which the provider rejects a field. */
+export function createFieldError(fieldName: string, message: string): ProviderRequestError {
+  return new ProviderRequestError({ kind: 'rejected', pointer: `/${fieldName}`, message });
+}
+
+/** Places an invalid or duplicate name at the `name` field. Products share no code for either. */
+export function locateNameError({
+  kind,
+  pointer = '',
+  message = '',
+}: ProviderError): { fieldName: 'name' } | undefined {
+  const concernsName = /(name|title)$/.test(pointer) || /already (exists|taken)/i.test(message);
+  return kind === 'rejected' && concernsName ? { fieldName: 'name' } : undefined;
+}

@@ -1,0 +1,70 @@
+export const d1Databases = {
+  title: 'D1 databases',
+  description: 'SQL databases and restores',
+  keywords:
+    'D1, SQL, SQLite, create a database, restore a database, time travel, backup, recover data, point in time, bookmark',
+  summary_one: '{{count}} database',
+  summary_other: '{{count}} databases',
+  empty: {
+    title: 'No databases',
+    message: 'D1 gives your Workers a SQL database that can be restored to any recent minute.',
+  },
+  add: 'Create database',
+  detailTitle: 'D1 database',
+  createdAt: 'Created {{time}}',
+  explanation: 'It can be restored to any minute of the last 30 days, or 7 days on Workers Free.',
+  fields: {
+    size: 'Size',
+    replication: 'Read replicas',
+    id: 'Database ID',
+    bookmark: 'Bookmark',
+    restorePoint: 'Restore to',
+  },
+  timeTravel: {
+    title: 'Time Travel',
+    current: 'Current bookmark',
+    hint: 'Copy it before a risky change, to come back to exactly this state.',
+  },
+  form: {
+    title: 'New database',
+    nameQuestion: 'What should it be called?',
+    nameHint: 'For example bookings or shop-production.',
+    invalidName: 'Use letters, digits, hyphens and underscores, and start with a letter or a digit',
+    effect: 'Create the empty database {{name}}.',
+    saved: 'Database created',
+  },
+  restore: {
+    action: 'Restore database',
+    question: 'How far back?',
+    modes: {
+      time: 'To a date and time',
+      timeHint: 'The last minute before things went wrong',
+      bookmark: 'To a bookmark',
+      bookmarkHint: 'A state you copied, or the undo of a restore',
+    },
+    day: 'Day',
+    dayHint: 'In your time zone. Workers Free keeps 7 days.',
+    today: 'Today',
+    futureTime: 'Choose a time in the past',
+    invalidBookmark:
+      'Paste the whole bookmark: groups of letters and digits with hyphens between them',
+    effect: 'Overwrite {{name}} with its contents at {{point}}.',
+    warning: 'Everything written since then disappears, and running queries are cancelled.',
+    done: 'Database restored',
+    undoTitle: 'If you need to undo this',
+    previousBookmark: 'Bookmark before the restore',
+    undoHint: 'Copy it now. Restoring to it brings back what was just overwritten.',
+  },
+  remove: {
+    action: 'Delete database',
+    title: 'Delete {{name}}?',
+    message:
+      'Every table and its whole history are deleted for good. Workers that use it start to fail.',
+    done: 'Database deleted',
+  },
+  activity: {
+    create: 'Create D1 database {{name}}',
+    restore: 'Restore D1 database {{name}}',
+    delete: 'Delete D1 database {{name}}',
+  },
+} as const;

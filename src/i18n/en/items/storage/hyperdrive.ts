@@ -1,0 +1,83 @@
+export const hyperdrive = {
+  title: 'Hyperdrive connections',
+  description: 'Faster access to your database',
+  keywords:
+    'Hyperdrive, PostgreSQL, Postgres, MySQL, connection pool, query caching, database password, restart connections',
+  summary_one: '{{count}} connection',
+  summary_other: '{{count}} connections',
+  empty: {
+    title: 'No Hyperdrive connections',
+    message:
+      'Connect a PostgreSQL or MySQL database with Wrangler or the Cloudflare dashboard, and it appears here.',
+  },
+  detailTitle: 'Hyperdrive',
+  status: { cached: 'Caching', uncached: 'No cache' },
+  effects: {
+    cached:
+      '{{name}} answers repeated reads from its cache for {{duration}}. Writes always reach the database.',
+    uncached: '{{name}} sends every query to the database, over connections that it keeps open.',
+    origin: '{{name}} connects to {{database}} as {{user}}.',
+  },
+  engines: { postgres: 'PostgreSQL', mysql: 'MySQL' },
+  networks: {
+    internet: 'Public internet',
+    access: 'Tunnel with Access',
+    vpc: 'Private network (VPC)',
+  },
+  sections: { origin: 'Database', settings: 'Settings' },
+  fields: {
+    network: 'Reached through',
+    serviceId: 'VPC service',
+    host: 'Host',
+    port: 'Port',
+    database: 'Database name',
+    user: 'User',
+    password: 'Password',
+    isCaching: 'Cache reads',
+    maxAge: 'Keep results for',
+    staleAge: 'Serve while refreshing for',
+    connectionLimit: 'Connection limit',
+    restarted: 'Last restarted',
+    id: 'Hyperdrive ID',
+  },
+  planDefault: 'Plan default',
+  editSettings: 'Change settings',
+  editOrigin: 'Change database or password',
+  form: {
+    settingsTitle: 'Hyperdrive settings',
+    originTitle: 'Database login',
+    cachingQuestion: 'Should reads be cached?',
+    cachingHint: 'Faster, but results can be slightly old',
+    seconds: 'seconds',
+    poolQuestion: 'What are its name and limit?',
+    limitHint: 'Up to 20 on Workers Free, and usually 100 on Workers Paid.',
+    addressQuestion: 'Where is the database?',
+    invalidHost: 'Enter only the hostname or IP address, such as db.example.com',
+    loginQuestion: 'How does it sign in?',
+    newPassword: 'New password',
+    passwordHint: 'Leave it empty to keep the current one. It is never saved on this device.',
+    uncachedWarning: 'Your database gets more queries, and the custom cache times are forgotten.',
+    originWarning: 'Every Worker that uses this connection switches over right away.',
+    submit: 'Save connection',
+    saved: 'Connection saved',
+  },
+  restart: {
+    action: 'Restart connections',
+    title: 'Restart {{name}}?',
+    message:
+      'Its open database connections are drained and replaced. Queries in progress can fail.',
+    done: 'Connections restarted',
+  },
+  remove: {
+    action: 'Delete connection',
+    title: 'Delete {{name}}?',
+    message:
+      'Workers that use it can no longer reach the database. The database itself is untouched.',
+    done: 'Connection deleted',
+  },
+  activity: {
+    update: 'Edit Hyperdrive connection {{name}}',
+    restart: 'Restart Hyperdrive connection {{name}}',
+    delete: 'Delete Hyperdrive connection {{name}}',
+  },
+} as const;

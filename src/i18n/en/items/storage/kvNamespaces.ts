@@ -1,0 +1,40 @@
+export const kvNamespaces = {
+  title: 'KV namespaces',
+  description: 'Key-value stores for Workers',
+  keywords:
+    'Workers KV, key value store, namespace, create a namespace, rename a namespace, namespace ID, storage',
+  summary_one: '{{count}} namespace',
+  summary_other: '{{count}} namespaces',
+  empty: {
+    title: 'No namespaces',
+    message: 'A namespace holds keys and values that your Workers read from anywhere.',
+  },
+  add: 'Create namespace',
+  rename: 'Rename',
+  detailTitle: 'KV namespace',
+  explanation: 'Workers find this namespace by its ID, so renaming it breaks nothing.',
+  keys: 'Keys and values',
+  keysHint: 'Browse, add and edit',
+  manyKeys: 'More than {{keyCount}} keys',
+  id: 'Namespace ID',
+  form: {
+    newTitle: 'New namespace',
+    question: 'What should it be called?',
+    nameHint: 'Say what it holds, such as site-config or sessions.',
+    createEffect: 'Create the empty namespace {{name}}.',
+    renameEffect: 'Rename the namespace to {{name}}. Its ID and its keys stay.',
+    submit: 'Save namespace',
+    saved: 'Namespace saved',
+  },
+  remove: {
+    action: 'Delete namespace',
+    title: 'Delete {{name}}?',
+    message: 'Every key and value in it is deleted for good. Workers that use it start to fail.',
+    done: 'Namespace deleted',
+  },
+  activity: {
+    create: 'Create KV namespace {{name}}',
+    rename: 'Rename KV namespace {{name}}',
+    delete: 'Delete KV namespace {{name}}',
+  },
+} as const;

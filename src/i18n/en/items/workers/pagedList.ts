@@ -1,0 +1,1 @@
+export const pagedList = { loadMore: 'Load more', partialSummary: 'First {{itemCount}}' } as const;

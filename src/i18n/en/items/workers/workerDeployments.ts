@@ -1,0 +1,50 @@
+export const workerDeployments = {
+  title: 'Deployments and rollback',
+  description: 'Go back to a version that worked',
+  keywords:
+    'rollback, roll back, revert, undo a deploy, bad release, worker versions, deploy history, gradual deployment',
+  summary_one: '{{count}} deployment',
+  summary_other: '{{count}} deployments',
+  partialSummary: 'Latest {{deploymentCount}} deployments',
+  empty: {
+    title: 'No deployments',
+    message: 'Deploy this Worker with Wrangler or the Cloudflare dashboard to start its history.',
+  },
+  sections: { live: 'Serving traffic', earlier: 'Earlier', traffic: 'Share of traffic' },
+  detailTitle: 'Deployment',
+  version: 'Version {{name}}',
+  status: { live: 'Live', split: 'Rolling out', replaced: 'Replaced' },
+  explanations: {
+    live: 'This deployment serves every request. If it misbehaves, roll back to an earlier version.',
+    split: 'Traffic is split between versions. Rolling back sends all of it to the one you choose.',
+    replaced: 'A newer deployment took over. Roll back to serve this code again.',
+  },
+  triggers: { rollback: 'Rollback', secret: 'Secret changed', other: 'Code deployed' },
+  sources: { wrangler: 'Wrangler', dash: 'Cloudflare dashboard', api: 'API' },
+  fields: {
+    worker: 'Worker',
+    deployed: 'Deployed',
+    author: 'By',
+    source: 'With',
+    id: 'Deployment ID',
+    version: 'Version',
+    message: 'Reason',
+  },
+  rollBack: 'Roll back',
+  rollBackHere: 'Roll back to this',
+  unavailable: {
+    live: 'Already live',
+    migration: 'Not possible across a Durable Object migration',
+    tooOld: 'Only the latest 100 versions can go live again',
+  },
+  form: {
+    question: 'Which version should go live?',
+    chooseVersion: 'Choose a version',
+    effect: 'Send all traffic of {{workerName}} to {{version}}.',
+    dataWarning:
+      'Only code and settings go back. Data in KV, D1, R2 and Durable Objects stays as it is now.',
+    secretsWarning: 'Secrets have changed since this version. It will run with their old values.',
+    done: 'Rolled back',
+  },
+  activity: { rollback: 'Roll back {{workerName}} to {{version}}' },
+} as const;
