@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { ZONE_IDS } from '../../../dev/server/fixtureIds';
+import { getWriteRequests } from '../../support/fakeProvider';
+import { press } from '../../support/interactions';
+import { getStoredSetting } from './helpers';
+import { renderZone } from './renderZone';
+
+export function describeHealth(provider) {
+  async function openHealth(options) {
+    const session = await renderZone(provider, 'Dns', options);
+    await press(/^Health, /);
+    return session;
+  }
+
+  describe('health', () => {
+    test('copies a name server that a moved zone must set', async () => {
+      const { zone, services } = await openHealth({ zoneId: ZONE_IDS.exampleOrg });
+
+      await press(`Copy ${zone.nameServers[1]}`);
+
+      expect(screen.getByText('Set these at your registrar')).toBeOnTheScreen();
+      expect(services.clipboard.text.get()).toBe(zone.nameServers[1]);
+    });
+
+    test('requests the activation check of a pending zone', async () => {
+      await openHealth({ zoneId: ZONE_IDS.exampleNet });
+
+      await press('Check name servers now');
+
+      expect(await screen.findByText(/^Cloudflare is checking/)).toBeOnTheScreen();
+      expect(getWriteRequests(provider)).toEqual([
+        { method: 'PUT', path: `/zones/${ZONE_IDS.exampleNet}/activation_check` },
+      ]);
+    });
+
+    test('links a weak SSL mode to its control', async () => {
+      getStoredSetting(provider, 'ssl').value = 'flexible';
+      await openHealth();
+
+      await press('Change SSL mode');
+
+      expect(await screen.findByLabelText('SSL mode, Flexible')).toBeOnTheScreen();
+    });
+
+    test('names the permission that the SSL row needs', async () => {
+      provider.injectFault({ type: 'forbidden', pathPattern: 'settings' });
+      await openHealth({ zoneId: ZONE_IDS.exampleNet });
+
+      expect(await screen.findByText('Needs: Zone Settings Read')).toBeOnTheScreen();
+    });
+  });
+}
