@@ -124,8 +124,8 @@ defineScreenshots('zone-dns', {
   'form-srv': app =>
     fillNewRecord(app, 'SRV', {
       Name: '_imaps._tcp',
-      Target: '0 1 993 mail.example.com',
-      Weight: '70000',
+      Target: 'mail.example.com',
+      Port: '99300',
     }),
   'form-caa': app => fillNewRecord(app, 'CAA', { Name: '@', Value: 'ca.example.net' }),
   async 'form-ttl'(app) {

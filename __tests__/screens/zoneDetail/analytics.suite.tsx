@@ -9,6 +9,12 @@ import { press } from '../../support/interactions';
 import { renderRoute, renderWorkspaceItem } from '../../support/render';
 import { createSession } from '../../support/testStore';
 
+function getQueryStatuses({ store }) {
+  return Object.values(store.getState().providerApi.queries)
+    .filter(({ endpointName }) => endpointName === hourlyRequestsQuery.name)
+    .map(({ status }) => status);
+}
+
 export function describeAnalytics(provider) {
   const renderAnalytics = options => renderWorkspaceItem(provider, 'analytics', options);
   const getQueriedZoneIds = () =>
@@ -73,35 +79,34 @@ export function describeAnalytics(provider) {
     test('load for the visible rows of 500 zones only', async () => {
       renderRoute(await createSession(provider, { tokenName: 'large' }), 'ZoneList');
 
-      await screen.findAllByTestId('sparkline', { includeHiddenElements: true });
+      await waitFor(() => expect(getQueriedZoneIds()).not.toEqual([]));
 
       expect(getQueriedZoneIds().flat().length).toBeLessThanOrEqual(10);
     });
 
-    test('are cached between screens', async () => {
+    test('are cached for the next visit', async () => {
       const session = await createSession(provider);
-      renderRoute(session, 'ZoneList');
-      await screen.findByTestId('sparkline', { includeHiddenElements: true });
+      renderRoute(session, 'Dashboard');
+      await screen.findByText(/^1\d\d(\.\d)?K requests in 24 h$/);
       await screen.unmountAsync();
 
       renderRoute(session, 'Dashboard');
 
-      expect(screen.getByText(/^1\d\d(\.\d)?K requests in 24 h$/)).toBeOnTheScreen();
-      expect(Object.values(session.store.getState().providerApi.queries)).toContainEqual(
-        expect.objectContaining({ endpointName: 'hourlyRequests', status: 'fulfilled' }),
-      );
+      await screen.findByText(/requests in 24 h$/);
+      expect(getQueryStatuses(session)).toEqual(['fulfilled']);
+      expect(getQueriedZoneIds()).toEqual([[ZONE_IDS.exampleCom]]);
     });
 
-    test('are absent without Analytics Read', async () => {
+    test('are not requested without Analytics Read', async () => {
       const session = await createSession(provider);
-      renderRoute(session, 'Dashboard');
-      await screen.findByText(/requests in 24 h$/);
-
       session.store.dispatch(
         recordPermissionOutcome(session.scope, 'analytics.read', { kind: 'permissionDenied' }),
       );
 
-      await waitFor(() => expect(screen.queryByText(/requests in 24 h$/)).toBeNull());
+      renderRoute(session, 'Dashboard');
+
+      await screen.findByText('Pro plan');
+      expect(getQueryStatuses(session)).toEqual([]);
     });
   });
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ZONE_IDS } from '../../../dev/server/fixtureIds';
 import { getTimestamp } from '../../../dev/server/state/timestamps';

@@ -1,9 +1,10 @@
 import { useId, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { usePane } from '../../components';
 import { useColors } from '../../theme';
+import { useScaledPaneWidth } from '../zoneDetail/useScaledPaneWidth';
+import { AreaGradient } from './AreaGradient';
 
 const WIDTH = 60;
 const HEIGHT = 28;
@@ -19,8 +20,7 @@ export function Sparkline({
 }): ReactElement | null {
   const { accent } = useColors();
   const gradientId = useId();
-  const { fontScale } = useWindowDimensions();
-  if (usePane().width / fontScale < MIN_PANE_WIDTH) {
+  if (useScaledPaneWidth() < MIN_PANE_WIDTH) {
     return null;
   }
   // The hour in progress would end every line with a drop.
@@ -35,12 +35,7 @@ export function Sparkline({
   return (
     <View aria-hidden testID="sparkline">
       <Svg width={WIDTH} height={HEIGHT}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={accent} stopOpacity={0.28} />
-            <Stop offset="1" stopColor={accent} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
+        <AreaGradient id={gradientId} color={accent} />
         <Path d={`${line} V${HEIGHT} H${STROKE_WIDTH} Z`} fill={`url(#${gradientId})`} />
         <Path
           d={line}

@@ -1,10 +1,11 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useId, useMemo, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
 import { Text, type TextProps } from '../../components';
 import { getAxisMaximum, getTickIndexes } from '../../core/analytics/chartAxes';
 import { createThemedStyles, radius, sizes, spacing, typography } from '../../theme';
+import { AreaGradient } from './AreaGradient';
 
 const VALUE_AXIS_WIDTH = 54;
 const TICK_WIDTH = 68;
@@ -40,6 +41,7 @@ const Plot = memo(function Plot({
   height,
   maxValue,
 }: PlotProps & { maxValue: number }): ReactElement {
+  const gradientId = useId();
   const data = useMemo(() => values.map(value => ({ value })), [values]);
   return (
     <LineChart
@@ -56,17 +58,15 @@ const Plot = memo(function Plot({
       yAxisThickness={0}
       xAxisThickness={0}
       xAxisLabelsHeight={0}
-      yAxisExtraHeight={2 * OVERFLOW + LINE_CHART_OFFSET}
+      yAxisExtraHeight={OVERFLOW + LINE_CHART_OFFSET}
       overflowBottom={OVERFLOW}
       areaChart
       curved
       curvature={0.15}
       thickness={2}
       color={color}
-      startFillColor={color}
-      endFillColor={color}
-      startOpacity={0.28}
-      endOpacity={0}
+      areaGradientId={gradientId}
+      areaGradientComponent={() => <AreaGradient id={gradientId} color={color} />}
       animateTogether
       animationDuration={0}
     />
@@ -101,7 +101,7 @@ export function TrafficChart({
   const plotWidth = width - VALUE_AXIS_WIDTH;
   const lastIndex = values.length - 1;
   const maxValue = getAxisMaximum(Math.max(...values));
-  const intervalCount = Math.min(Math.round(plotWidth / TICK_WIDTH), MAX_TICK_INTERVAL_COUNT);
+  const intervalCount = Math.min(Math.floor(plotWidth / TICK_WIDTH), MAX_TICK_INTERVAL_COUNT);
   const getX = (index: number): number => (index / lastIndex) * plotWidth;
   const getY = (value: number): number => (1 - value / maxValue) * height;
 

@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { ResourceDetail } from '../../catalog/shared';
-import { Banner, Card, ResourceHeading, RowGroup, Section, Text, ValueRow } from '../../components';
+import { Banner, ResourceHeading, RowGroup, Section, ValueRow } from '../../components';
 import { ChangeRow, ChangeSection, useConfirmChange } from '../../containers';
 import { isEditableDnsType, type DnsRecord } from '../../core/dns/dnsRecord';
 import { normalizeAnswer } from '../../core/dns/normalizeDnsRecord';
@@ -107,11 +107,9 @@ export function DnsRecordDetailScreen({
       message: `${t('remove.message', { type: record.type })} ${tCommon('change.undoHint')}`,
       emphasis: [record.type],
       details: (
-        <Card>
-          <Text variant="mono" numberOfLines={4}>
-            {formatAnswer(record)}
-          </Text>
-        </Card>
+        <RowGroup>
+          <ValueRow label={t('fields.content')} value={formatAnswer(record)} isMonospace />
+        </RowGroup>
       ),
       confirmLabel: t('remove.action'),
       icon: Trash2,

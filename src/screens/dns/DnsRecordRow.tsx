@@ -2,13 +2,14 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Badge, HStack, Icon, Text, Touchable, usePane, VStack } from '../../components';
+import { Badge, HStack, Icon, Text, Touchable, VStack } from '../../components';
 import type { RecordListEntry } from '../../core/dns/recordList';
 import { formatRelativeName } from '../../core/dns/recordName';
 import { getTranslator } from '../../i18n';
 import { COMPACT_FONT_SCALE, createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { useScaledPaneWidth } from '../zoneDetail/useScaledPaneWidth';
 import { formatProxyStatus, formatShortTtl, getReadOnlyReason } from './presentation';
 
 const t = getTranslator('dns');
@@ -23,9 +24,8 @@ interface DnsRecordRowProps {
 }
 
 function ProxyBadge({ label, isProxied }: { label: string; isProxied: boolean }): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const icon = isProxied ? Cloud : CloudOff;
-  return usePane().width / fontScale < MIN_PANE_WIDTH_FOR_BADGE ? (
+  return useScaledPaneWidth() < MIN_PANE_WIDTH_FOR_BADGE ? (
     <Icon icon={icon} color={isProxied ? 'accent' : 'textSubtle'} />
   ) : (
     <Badge label={label} icon={icon} tone={isProxied ? 'accent' : 'neutral'} />

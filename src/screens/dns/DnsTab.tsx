@@ -1,5 +1,5 @@
 import Globe from 'lucide-react-native/icons/globe';
-import { use, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { use, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -45,10 +45,10 @@ export function DnsTab({ zone, scope }: ZoneTabProps): ReactElement {
   const types = useMemo(() => listRecordTypes(entries), [entries]);
   // Deleting the last record of a type removes its chip.
   const typeFilter = types.find(type => type === selectedType);
-  const deferredSearchText = useDeferredValue(searchText);
+  // Not deferred: FlashList mutates its layout during a render, and crashes when one is interrupted.
   const matchingEntries = useMemo(
-    () => filterRecordList(entries, deferredSearchText, typeFilter),
-    [deferredSearchText, entries, typeFilter],
+    () => filterRecordList(entries, searchText, typeFilter),
+    [entries, searchText, typeFilter],
   );
   const hasFailed = query.data === undefined && query.error !== undefined;
 

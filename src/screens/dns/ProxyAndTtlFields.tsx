@@ -8,6 +8,7 @@ import { ListRow, PickerSheet, RowGroup, Text, type Option } from '../../compone
 import { FormSwitchRow } from '../../containers';
 import { AUTOMATIC_TTL, isProxiableDnsType } from '../../core/dns/dnsRecord';
 import { getTranslator } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
 import type { FormCheck } from './checkFormValues';
 import { TTL_PRESETS, type RecordFormValues } from './formValues';
 import { formatTtl } from './presentation';
@@ -20,7 +21,8 @@ const TTL_OPTIONS: Option[] = [
   ...TTL_PRESETS.map(ttl => ({
     value: String(ttl),
     label: formatTtl(ttl),
-    description: ttl === AUTOMATIC_TTL ? t('ttl.autoHint') : t('ttl.presetHint', { ttl }),
+    description:
+      ttl === AUTOMATIC_TTL ? t('ttl.autoHint') : t('ttl.presetHint', { ttl: formatNumber(ttl) }),
   })),
   { value: CUSTOM_TTL, label: t('ttl.custom') },
 ];

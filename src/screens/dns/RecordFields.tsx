@@ -9,6 +9,7 @@ import { formatHostname, isHostnameInZone } from '../../core/network/hostname';
 import type { Zone } from '../../core/zone/zone';
 import { getTranslator } from '../../i18n';
 import { spacing } from '../../theme';
+import { useScaledPaneWidth } from '../zoneDetail/useScaledPaneWidth';
 import type { FormCheck } from './checkFormValues';
 import { splitPastedContent, type RecordFormValues } from './formValues';
 import { CAA_TAG_OPTIONS } from './presentation';
@@ -17,6 +18,9 @@ import { RecordTextField } from './RecordTextField';
 
 const t = getTranslator('dns');
 const tCommon = getTranslator('common');
+
+// Below it, four equal columns are too narrow for CNAME.
+const MIN_PANE_WIDTH_FOR_TYPE_GRID = 370;
 
 const KEYBOARD_TYPES: Partial<Record<EditableDnsType, KeyboardTypeOptions>> = {
   // The decimal pad of iOS has a comma in place of the dot in many regions.
@@ -34,11 +38,12 @@ interface RecordFieldsProps {
 
 function TypeField({ selectedType }: { selectedType: EditableDnsType }): ReactElement {
   const { setValue } = useFormContext<RecordFormValues>();
+  const isGrid = useScaledPaneWidth() >= MIN_PANE_WIDTH_FOR_TYPE_GRID;
   return (
     <Field label={t('fields.type')} hint={t(`types.${selectedType}.purpose`)}>
       <View role="radiogroup" aria-label={t('fields.type')} style={styles.typeGrid}>
         {EDITABLE_DNS_TYPES.map(type => (
-          <View key={type} style={styles.typeCell}>
+          <View key={type} style={[styles.typeCell, isGrid && styles.quarterWidth]}>
             <Chip
               label={type}
               isSelected={type === selectedType}
@@ -158,6 +163,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs + spacing.xxs,
     marginVertical: -spacing.xs,
   },
-  // Four cells per line, and fewer where large text needs the room.
-  typeCell: { flexGrow: 1, minWidth: '21.5%' },
+  typeCell: { flexGrow: 1 },
+  quarterWidth: { flexBasis: '22%' },
 });
