@@ -5,6 +5,8 @@ import { ChangeRow, useConfirmChange, type ChangeConfirmation } from '../../cont
 interface ConfirmationRowProps {
   confirmation: ChangeConfirmation;
   subtitle?: string;
+  /** Disables the row, and replaces `subtitle`. */
+  disabledReason?: string;
   onSuccess?: () => void;
 }
 
@@ -12,6 +14,7 @@ interface ConfirmationRowProps {
 export function ConfirmationRow({
   confirmation,
   subtitle,
+  disabledReason,
   onSuccess,
 }: ConfirmationRowProps): ReactElement {
   const confirmChange = useConfirmChange();
@@ -22,7 +25,8 @@ export function ConfirmationRow({
       permission={change.permission}
       icon={icon}
       title={confirmLabel}
-      subtitle={subtitle}
+      subtitle={disabledReason ?? subtitle}
+      isDisabled={disabledReason !== undefined}
       isDestructive={isDestructive}
       onPress={() => confirmChange({ onSuccess, ...confirmation })}
     />

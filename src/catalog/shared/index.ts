@@ -1,3 +1,7 @@
+export * from './ConfirmationRow';
+export * from './DeleteResourceRow';
+export * from './pickerHint';
+export * from './RelatedSection';
 export * from './ResourceDetail';
 export * from './ResourceList';
 export * from './ScopeBar';
