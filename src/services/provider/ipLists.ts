@@ -1,4 +1,7 @@
-import { encodePath, type ProviderClient } from './client';
+import { ProviderRequestError, toProviderError } from '../../core/errors/providerError';
+import type { IpListEntry } from '../../core/ipList/parseIpList';
+import type { Clock } from '../appServices';
+import { encodePath, listAllByCursor, type ListOptions, type ProviderClient } from './client';
 
 export interface IpList {
   id: string;
@@ -12,12 +15,133 @@ export interface IpList {
   modified_on?: string | null;
 }
 
+export interface IpListItem {
+  id: string;
+  ip: string;
+  comment?: string | null;
+  created_on?: string | null;
+}
+
+interface StartedOperation {
+  operation_id: string;
+}
+
+export interface PollingOptions {
+  clock: Clock;
+  /** Receives the status of an unfinished operation, and `null` when polling ends. */
+  onStatusChange?: (status: 'pending' | 'running' | null) => void;
+}
+
+const POLLING_INTERVAL_MS = 1000;
+const MAX_POLL_COUNT = 60;
+
 function getListsPath(accountId: string): string {
   return encodePath`/accounts/${accountId}/rules/lists`;
+}
+
+function getListPath(accountId: string, listId: string): string {
+  return getListsPath(accountId) + encodePath`/${listId}`;
 }
 
 // The API also returns redirect, hostname and ASN lists, and has no filter for `kind`.
 export async function listIpLists(client: ProviderClient, accountId: string): Promise<IpList[]> {
   const lists = await client.get<IpList[] | null>(getListsPath(accountId));
   return (lists ?? []).filter(list => list.kind === 'ip');
+}
+
+export function getIpList(
+  client: ProviderClient,
+  accountId: string,
+  listId: string,
+): Promise<IpList> {
+  return client.get(getListPath(accountId, listId));
+}
+
+export function createIpList(
+  client: ProviderClient,
+  accountId: string,
+  { name, description }: Pick<IpList, 'name' | 'description'>,
+): Promise<IpList> {
+  return client.post(getListsPath(accountId), { kind: 'ip', name, description });
+}
+
+export function updateIpListDescription(
+  client: ProviderClient,
+  accountId: string,
+  listId: string,
+  description: string,
+): Promise<IpList> {
+  return client.put(getListPath(accountId, listId), { description });
+}
+
+export function deleteIpList(
+  client: ProviderClient,
+  accountId: string,
+  listId: string,
+): Promise<unknown> {
+  return client.delete(getListPath(accountId, listId));
+}
+
+export function listIpListItems(
+  client: ProviderClient,
+  accountId: string,
+  listId: string,
+  options?: ListOptions<IpListItem>,
+): Promise<IpListItem[]> {
+  return listAllByCursor(client, `${getListPath(accountId, listId)}/items`, {
+    ...options,
+    query: { per_page: 500 },
+  });
+}
+
+// POST, because PUT replaces every item of the list.
+export function addIpListItems(
+  client: ProviderClient,
+  accountId: string,
+  listId: string,
+  entries: readonly IpListEntry[],
+): Promise<StartedOperation> {
+  return client.post(`${getListPath(accountId, listId)}/items`, entries);
+}
+
+export function deleteIpListItems(
+  client: ProviderClient,
+  accountId: string,
+  listId: string,
+  items: readonly IpListItem[],
+): Promise<StartedOperation> {
+  return client.delete(`${getListPath(accountId, listId)}/items`, {
+    items: items.map(({ id }) => ({ id })),
+  });
+}
+
+/** Rejects when the operation fails. It continues remotely after any other error. */
+export async function waitForBulkOperation(
+  client: ProviderClient,
+  accountId: string,
+  operation: StartedOperation,
+  { clock, onStatusChange }: PollingOptions,
+): Promise<void> {
+  const path = getListsPath(accountId) + encodePath`/bulk_operations/${operation.operation_id}`;
+  onStatusChange?.('pending');
+  try {
+    for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
+      const { status, error } = await client
+        .get<{ status: string; error?: string }>(path)
+        .catch((pollError: unknown) => {
+          throw new ProviderRequestError({ ...toProviderError(pollError), isOutcomeUnknown: true });
+        });
+      if (status === 'completed') {
+        return;
+      }
+      if (status === 'failed') {
+        throw new ProviderRequestError({ kind: 'rejected', message: error });
+      }
+      onStatusChange?.(status === 'pending' ? status : 'running');
+      await clock.sleep(POLLING_INTERVAL_MS);
+    }
+    throw new ProviderRequestError({ kind: 'timeout', isOutcomeUnknown: true });
+  } finally {
+    onStatusChange?.(null);
+  }
 }

@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+
+import { RowGroup, Section } from '../../../components';
+import {
+  FormOptionCards,
+  FormSwitchRow,
+  FormTextField,
+  GuidedForm,
+  type FormChange,
+  type FormStep,
+} from '../../../containers';
+import { getChangedKeys } from '../../../core/change/mergeEdits';
+import type { AccountScope } from '../../../core/scope/providerScope';
+import { useOptionalProviderQuery } from '../../../hooks';
+import { getTranslator } from '../../../i18n';
+import type { AccessPolicy } from '../../../services/provider/accessPolicies';
+import { defineFormPage } from '../../shared';
+import { serviceTokensQuery } from '../serviceTokens/queries';
+import { buildCreateChange, buildUpdateChange } from './changes';
+import { policyFormSchema, toFormValues, toPolicyInput, type PolicyFormValues } from './formValues';
+import { DECISIONS, describeDecision, describePolicy, describePolicyEffect } from './presentation';
+import { RuleGroupFields } from './RuleGroupFields';
+
+const t = getTranslator('accessPolicies');
+const tCommon = getTranslator('common');
+
+const LIMIT_GROUP_NAMES = ['require', 'exclude'] as const;
+
+function PolicyForm({
+  scope,
+  policy,
+}: {
+  scope: AccountScope;
+  policy?: AccessPolicy;
+}): ReactElement {
+  const serviceTokens = useOptionalProviderQuery(serviceTokensQuery, scope);
+  const initialValues = toFormValues(policy ?? { name: '', decision: 'allow' });
+  const applicationCount = policy?.app_count ?? 0;
+
+  const steps: FormStep<PolicyFormValues>[] = [
+    {
+      question: t('form.decisionQuestion'),
+      fieldNames: ['name', 'decision'],
+      render: ({ control }) => (
+        <>
+          <FormOptionCards
+            control={control}
+            name="decision"
+            options={[...new Set([...DECISIONS, initialValues.decision])].map(describeDecision)}
+          />
+          <FormTextField
+            control={control}
+            name="name"
+            variant="prose"
+            label={tCommon('name')}
+            hint={t('form.nameHint')}
+          />
+        </>
+      ),
+    },
+    {
+      question: t('form.includeQuestion'),
+      hint: t('form.includeHint'),
+      fieldNames: ['include'],
+      render: ({ control }, values) => (
+        <>
+          <RuleGroupFields
+            control={control}
+            values={values}
+            groupName="include"
+            serviceTokens={serviceTokens}
+          />
+          <RowGroup>
+            <FormSwitchRow
+              control={control}
+              name="include.isEveryone"
+              title={t('form.everyone')}
+              subtitle={t('form.everyoneHint')}
+            />
+          </RowGroup>
+        </>
+      ),
+    },
+    {
+      question: t('form.limitsQuestion'),
+      hint: t('form.limitsHint'),
+      fieldNames: [...LIMIT_GROUP_NAMES],
+      render: ({ control }, values) =>
+        LIMIT_GROUP_NAMES.map(groupName => (
+          <Section key={groupName} title={t(`fields.${groupName}`)}>
+            <RuleGroupFields
+              control={control}
+              values={values}
+              groupName={groupName}
+              serviceTokens={serviceTokens}
+            />
+          </Section>
+        )),
+    },
+  ];
+
+  return (
+    <GuidedForm
+      title={t(policy ? 'edit' : 'form.newTitle')}
+      scope={scope}
+      permission="accessPolicies.edit"
+      isEdit={policy !== undefined}
+      schema={policyFormSchema}
+      initialValues={initialValues}
+      steps={steps}
+      describeValues={values => describePolicy(toPolicyInput(values), serviceTokens.data ?? [])}
+      describeEffect={values => ({
+        ...describePolicyEffect(toPolicyInput(values), serviceTokens.data ?? []),
+        warnings: [
+          values.decision === 'bypass' && t('form.bypassWarning'),
+          values.include.isEveryone && values.decision !== 'deny' && t('form.everyoneWarning'),
+          applicationCount > 0 &&
+            getChangedKeys(initialValues, values).some(key => key !== 'name') &&
+            t('form.lockoutWarning', { count: applicationCount }),
+        ],
+      })}
+      createChanges={(values, mergeRemoteValues): FormChange[] => [
+        policy
+          ? buildUpdateChange(scope, policy, mergeRemoteValues)
+          : buildCreateChange(scope, values),
+      ]}
+      submitLabel={t('form.submit')}
+      successMessage={t('form.saved')}
+    />
+  );
+}
+
+export const policyFormPage = defineFormPage('accessPolicyForm', PolicyForm);

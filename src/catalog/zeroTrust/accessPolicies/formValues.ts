@@ -1,0 +1,101 @@
+import { z } from 'zod';
+
+import { createRequiredTextSchema } from '../../../containers';
+import {
+  applyRuleGroup,
+  toAccessRules,
+  toRuleGroup,
+  type AccessRule,
+} from '../../../core/access/accessRules';
+import { normalizeIdentity } from '../../../core/access/pastedValues';
+import { parseAddressOrRange } from '../../../core/network/cidr';
+import { getTranslator } from '../../../i18n';
+import type { AccessPolicyInput } from '../../../services/provider/accessPolicies';
+import { createValueListSchema } from '../valueLists';
+import { GROUP_NAMES, type GroupName } from './presentation';
+
+const t = getTranslator('accessPolicies');
+
+export const RULE_FIELDS = ['identities', 'ipRanges', 'countryCodes', 'serviceTokenIds'] as const;
+
+export type RuleField = (typeof RULE_FIELDS)[number];
+
+const MAIN_FIELDS_WITHOUT_SIGN_IN: Partial<Record<string, RuleField>> = {
+  non_identity: 'serviceTokenIds',
+  bypass: 'ipRanges',
+};
+
+/** Returns the field that a policy with `decision` usually matches by. */
+export function getMainField(decision: string): RuleField {
+  return MAIN_FIELDS_WITHOUT_SIGN_IN[decision] ?? 'identities';
+}
+
+export function requiresSignIn(decision: string): boolean {
+  return getMainField(decision) === 'identities';
+}
+
+const ruleGroupSchema = z.object({
+  isEveryone: z.boolean(),
+  identities: createValueListSchema(normalizeIdentity, t('form.expectedIdentity')),
+  ipRanges: createValueListSchema(
+    token => parseAddressOrRange(token)?.cidr ?? null,
+    t('form.expectedIpRange'),
+  ),
+  countryCodes: z.array(z.string()),
+  serviceTokenIds: z.array(z.string()),
+  otherRules: z.array(z.custom<AccessRule>()),
+});
+
+export const policyFormSchema = z
+  .object({
+    name: createRequiredTextSchema(255),
+    decision: z.string(),
+    include: ruleGroupSchema,
+    require: ruleGroupSchema,
+    exclude: ruleGroupSchema,
+  })
+  .superRefine((values, context) => {
+    const addIssue = (groupName: GroupName, field: RuleField, message: string): void =>
+      context.addIssue({ code: 'custom', path: [groupName, field], message });
+    if (toAccessRules(values.include).length === 0) {
+      addIssue('include', getMainField(values.decision), t('form.missingRule'));
+    }
+    for (const groupName of GROUP_NAMES) {
+      if (!requiresSignIn(values.decision) && values[groupName].identities !== '') {
+        addIssue(groupName, 'identities', t('form.identityWithoutSignIn'));
+      }
+    }
+    // Every `require` rule must match, and a request has one country and one token.
+    for (const field of ['countryCodes', 'serviceTokenIds'] as const) {
+      if (values.require[field].length > 1) {
+        addIssue('require', field, t('form.impossibleRequirement'));
+      }
+    }
+  });
+
+export type PolicyFormValues = z.infer<typeof policyFormSchema>;
+
+export function toFormValues(policy: AccessPolicyInput): PolicyFormValues {
+  return {
+    name: policy.name,
+    decision: policy.decision,
+    include: toRuleGroup(policy.include),
+    require: toRuleGroup(policy.require),
+    exclude: toRuleGroup(policy.exclude),
+  };
+}
+
+/** Keeps the fields of `current` that the form does not show. */
+export function toPolicyInput(
+  values: PolicyFormValues,
+  current?: AccessPolicyInput,
+): AccessPolicyInput {
+  return {
+    ...current,
+    name: values.name,
+    decision: values.decision,
+    include: applyRuleGroup(current?.include, values.include),
+    require: applyRuleGroup(current?.require, values.require),
+    exclude: applyRuleGroup(current?.exclude, values.exclude),
+  };
+}
