@@ -34,7 +34,13 @@ const tCommon = getTranslator('common');
 
 interface ReviewPageProps<Values extends FieldValues, Result> extends Pick<
   GuidedFormProps<Values, Result>,
-  'scope' | 'permission' | 'isEdit' | 'describeEffect' | 'renderReviewDetails' | 'submitLabel'
+  | 'scope'
+  | 'permission'
+  | 'isEdit'
+  | 'describeEffect'
+  | 'renderReviewStatus'
+  | 'renderReviewDetails'
+  | 'submitLabel'
 > {
   values: Values;
   submission: FormSubmission<Values, Result>;
@@ -56,6 +62,7 @@ export function ReviewPage<Values extends FieldValues, Result>({
   permission,
   isEdit = false,
   describeEffect,
+  renderReviewStatus,
   renderReviewDetails,
   submitLabel,
   values,
@@ -129,6 +136,7 @@ export function ReviewPage<Values extends FieldValues, Result>({
       {warnings.map(
         warning => warning !== false && <Banner key={warning} tone="warning" message={warning} />,
       )}
+      {renderReviewStatus?.(values)}
       <FieldChangeList fieldChanges={fieldChanges} />
       {renderReviewDetails?.(values)}
       {typedName !== undefined && (

@@ -53,6 +53,8 @@ export interface GuidedFormProps<
   /** Feeds Review, the conflict page and the activity entry. */
   describeValues: (values: NoInfer<Values>) => FieldValue[];
   describeEffect: (values: NoInfer<Values>) => FormEffect;
+  /** Appears with the warnings, above the list of changes. */
+  renderReviewStatus?: (values: NoInfer<Values>) => ReactNode;
   renderReviewDetails?: (values: NoInfer<Values>) => ReactNode;
   submitLabel: string;
   /**
