@@ -1,5 +1,12 @@
+import { createBuilderDraft } from '../../core/expression/conditionDraft';
+import { createConditionRow } from '../../core/expression/conditionRow';
 import type { ZoneScope } from '../../core/scope/providerScope';
-import { useAppNavigation } from '../../hooks';
+import { getTranslator } from '../../i18n';
+import { useOpenPage } from '../shared';
+import { formatFieldValue } from './conditions/sentences';
+import { firewallScreens } from './firewall';
+
+const t = getTranslator('rules');
 
 interface RequestMatch {
   field: 'asn' | 'country' | 'path';
@@ -8,7 +15,17 @@ interface RequestMatch {
 
 /** Returns a function that opens the form of a new firewall rule for the requests of `match`. */
 export function useOpenPrefilledFirewallRule(scope: ZoneScope): (match: RequestMatch) => void {
-  const navigation = useAppNavigation();
-  return match =>
-    navigation.push('WorkspaceForm', { pageName: 'firewallRuleForm', props: { scope, match } });
+  const openPage = useOpenPage();
+  return ({ field, value }) => {
+    const text = field === 'asn' ? value.replace(/^AS/i, '') : value;
+    openPage(firewallScreens.formPage, {
+      scope,
+      prefill: {
+        name: t(field === 'path' ? 'form.pathRuleName' : 'form.sourceRuleName', {
+          value: formatFieldValue(field, text),
+        }),
+        condition: createBuilderDraft(createConditionRow(field, { text })),
+      },
+    });
+  };
 }

@@ -133,3 +133,8 @@ export function matchesEveryRequest(outline: Outline, facts: RequestFacts): bool
 export function matchesSomeRequest(outline: Outline, facts: RequestFacts): boolean {
   return evaluateSamples(outline, facts).includes(true);
 }
+
+export function matchesNoRequest(outline: Outline, facts: RequestFacts): boolean {
+  const results = evaluateSamples(outline, facts);
+  return results.length > 0 && results.every(result => result === false);
+}
