@@ -23,24 +23,25 @@ export const device = {
   settings: {
     security: 'Security',
     appLock: 'App Lock',
-    appLockHint: 'Asks for {{method}} at launch and after a minute away',
-    appLockUnavailable: 'To use it, set up face or fingerprint unlock in this device’s Settings',
+    appLockHint: 'Unlock with {{method}}',
+    appLockUnavailable: 'First set up face or fingerprint unlock on this device',
     screenProtection: 'Screen protection',
     ios: {
-      screenProtectionHint:
-        'Hides the app switcher preview. iOS doesn’t let apps block screenshots.',
-      appLockNote: 'App Lock also hides the app switcher preview.',
+      screenProtectionHint: 'Hides the app preview',
+      securityNote:
+        'App Lock asks at launch and after a minute away, and also hides the app preview. iOS doesn’t let apps block screenshots.',
     },
     android: {
-      screenProtectionHint: 'Blocks screenshots and recordings, and hides the preview in Recents',
-      appLockNote: 'App Lock also hides the preview in Recents, which blocks screenshots too.',
+      screenProtectionHint: 'Blocks screenshots and hides the app preview',
+      securityNote:
+        'App Lock asks at launch and after a minute away, and includes screen protection.',
     },
     screenProtectionFailed: 'Couldn’t block screenshots. Reopen Edgehelm to try again.',
     notifications: 'Notifications',
     notifyOnFailure: 'Failed changes',
-    notifyOnFailureHint: 'When a change doesn’t go through',
+    notifyOnFailureHint: 'As soon as one fails',
     notifyZoneStatus: 'Zone status',
-    notifyZoneStatusHint: 'When a refresh finds a new status',
+    notifyZoneStatusHint: 'Checked on each refresh',
     notificationsNote: 'Edgehelm checks only while you use it. It doesn’t monitor your sites.',
     notificationsDenied: 'Notifications are off for Edgehelm',
     notificationsDeniedHint: 'Allow them in this device’s Settings to get these alerts.',
@@ -61,9 +62,8 @@ export const device = {
     confirm: 'Discard and open',
   },
   storage: {
-    title: 'Couldn’t read your saved data',
-    message:
-      'Nothing was changed or deleted. Try again, or restart this device. If that doesn’t help, reset Edgehelm.',
+    title: 'Couldn’t read your data',
+    message: 'Nothing was deleted. Try again, or restart this device. Reset only if neither helps.',
     retry: 'Try again',
     retryFailed: 'It still can’t be read.',
     reset: 'Reset Edgehelm',

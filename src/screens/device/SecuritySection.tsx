@@ -24,10 +24,7 @@ export function SecuritySection(): ReactElement {
   const isAppLockUnavailable = !appLock && biometryType === null;
 
   return (
-    <Section
-      title={t('settings.security')}
-      footnote={appLock ? t(`settings.${PLATFORM}.appLockNote`) : undefined}
-    >
+    <Section title={t('settings.security')} footnote={t(`settings.${PLATFORM}.securityNote`)}>
       <RowGroup>
         <SwitchRow
           icon={LockKeyhole}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Connection } from '../../core/connection/connection';
+import { PURGE_MODES } from '../../core/purge/purgeRequest';
 import type { Preferences } from '../preferences/preferencesSlice';
 
 const connectionSchema = z.object({
@@ -32,17 +33,22 @@ const connectionChoicesSchema = z.object({
   zones: z.record(z.string(), z.object({})),
 });
 
-/** A missing slice is an error too: its defaults would turn App Lock off or drop connections. */
-export const userDataSchema = z
-  .object({
-    _persist: z.object({ version: z.number() }),
-    connections: z.object({
-      items: z.array(connectionSchema),
-      activeConnectionId: z.string().nullable(),
-    }),
-    entitlement: z.object({ isPro: z.boolean(), exportsThisMonth: z.number() }),
-    pins: z.object({ itemKeys: z.array(z.string()) }),
-    preferences: preferencesSchema,
-    zoneChoices: z.record(z.string(), connectionChoicesSchema),
-  })
-  .catchall(z.union([z.object({}), z.array(z.unknown())]));
+const savedPurgeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  request: z.object({ mode: z.enum(PURGE_MODES), targets: z.array(z.string()) }),
+});
+
+/** The defaults of a missing required slice would turn App Lock off or drop connections. */
+export const userDataSchema = z.object({
+  _persist: z.object({ version: z.number() }),
+  connections: z.object({
+    items: z.array(connectionSchema),
+    activeConnectionId: z.string().nullable(),
+  }),
+  entitlement: z.object({ isPro: z.boolean(), exportsThisMonth: z.number() }),
+  pins: z.object({ itemKeys: z.array(z.string()) }),
+  preferences: preferencesSchema,
+  savedPurges: z.object({ items: z.array(savedPurgeSchema) }).optional(),
+  zoneChoices: z.record(z.string(), connectionChoicesSchema),
+});
