@@ -99,3 +99,21 @@ test('a notification opens its own connection, and asks before discarding a draf
   await app.press('Discard and open');
   await expect(app.getControl('heading', 'example.net')).toBeVisible();
 });
+
+test('the notification of a failed change opens its entry after unlocking', async ({ app }) => {
+  await launchUnlocked(app);
+  await startDraft(app);
+  app.provider.injectFault({ type: 'serverError', method: 'POST', pathPattern: 'access_rules' });
+  await app.press('Next');
+  await app.press('Block', 'radio');
+  await app.press('Review');
+  await app.press('Save rule');
+  await app.getText('The change may have been applied').waitFor();
+  await lockApp(app);
+
+  await pressNotification(app);
+  await unlockApp(app);
+  await app.press('Discard and open');
+
+  await expect(app.getControl('heading', /Block.*203\.0\.113\.7/)).toBeVisible();
+});

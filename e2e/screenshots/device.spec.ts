@@ -15,7 +15,26 @@ async function openStorageError(app) {
   await app.getText('Reset Edgehelm').waitFor();
 }
 
+async function openSettingsAt(app, text) {
+  await app.press('Settings', 'tab');
+  await app.getText(text).evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
 defineScreenshots('device', {
+  async settings(app) {
+    await launchUnlocked(app);
+    await openSettingsAt(app, 'Screen protection');
+  },
+  async 'settings-unavailable'(app) {
+    await app.launch();
+    await app.page.evaluate(() => {
+      window.preview.services.biometrics.biometryType.set(null);
+      window.preview.services.notifications.promptResult.set('denied');
+    });
+    await openSettingsAt(app, 'Zone status');
+    await app.press('Zone status', 'switch');
+    await app.getText('Open Settings').scrollIntoViewIfNeeded();
+  },
   async locked(app) {
     await launchUnlocked(app);
     await lockApp(app);
