@@ -11,6 +11,9 @@ import { createTestServices } from '../support/testStore';
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({
+  default: { addMenuItem: jest.fn() },
+}));
 jest.mock('react-native-fs', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -38,7 +41,6 @@ test('a scenario from the dev menu loads sample data and leaves the real storage
   const { fakeProvider, realApi } = createEnvironments();
   const { keyValueStorage, tokenStorage } = fakeProvider;
   const standIns = createTestServices(provider);
-  const addMenuItem = jest.spyOn(DevSettings, 'addMenuItem').mockImplementation(() => undefined);
   await realApi.tokenStorage.setToken('real', 'real-token');
   await realApi.keyValueStorage.setItems({ real: 'value' });
   render(
@@ -52,7 +54,7 @@ test('a scenario from the dev menu loads sample data and leaves the real storage
   );
   await screen.findByLabelText('API token');
 
-  const [, openPanel] = addMenuItem.mock.calls[0];
+  const [, openPanel] = DevSettings.addMenuItem.mock.calls[0];
   openPanel();
   await press(/^default/);
 

@@ -18,7 +18,7 @@ import {
   readStoredPermissions,
   startPermissionPersistence,
 } from './permissions/permissionPersistence';
-import { deleteOrphanedData } from './persistence/storageCleanup';
+import { deleteOrphanedTokens } from './persistence/storageCleanup';
 import { storageWriteFailed } from './persistence/storageStatusSlice';
 import { createPersistedReducer, readUserData } from './persistence/userData';
 import { providerApi } from './queries/providerApi';
@@ -75,7 +75,7 @@ export async function createAppStore(services: AppServices): Promise<StoreHandle
     return store.getState().storageStatus.writeFailureCount === writeFailureCount;
   }
 
-  void store.dispatch(deleteOrphanedData());
+  void store.dispatch(deleteOrphanedTokens());
   startConnectivityListeners(listenerMiddleware.startListening);
   startNotificationListeners(listenerMiddleware.startListening);
   startPermissionPersistence(listenerMiddleware.startListening);

@@ -2,23 +2,21 @@ import type { AppServices } from '../../services/appServices';
 import { selectConnections } from '../connections/connectionsSlice';
 import type { AppThunk } from '../storeTypes';
 
-// iOS keeps Keychain entries across a reinstall, and an interrupted save leaves one behind.
-function deleteOrphanedTokens(): AppThunk<Promise<void>> {
+/**
+ * Deletes the tokens that no connection references: iOS keeps them across a reinstall, and an
+ * interrupted save leaves one behind. Resolves whether it succeeded; the next launch tries again.
+ */
+export function deleteOrphanedTokens(): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { services: { tokenStorage } }) => {
-    const storedRefs = await tokenStorage.listTokenRefs();
-    const usedRefs = selectConnections(getState()).map(({ tokenRef }) => tokenRef);
-    const orphanedRefs = storedRefs.filter(tokenRef => !usedRefs.includes(tokenRef));
-    await Promise.all(orphanedRefs.map(tokenRef => tokenStorage.deleteToken(tokenRef)));
-  };
-}
-
-/** Deletes unreferenced tokens and exported reports. It never rejects: the next launch retries. */
-export function deleteOrphanedData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services: { fileSharing } }) => {
-    await Promise.allSettled([
-      dispatch(deleteOrphanedTokens()),
-      fileSharing.deleteTemporaryFiles(),
-    ]);
+    try {
+      const storedRefs = await tokenStorage.listTokenRefs();
+      const usedRefs = selectConnections(getState()).map(({ tokenRef }) => tokenRef);
+      const orphanedRefs = storedRefs.filter(tokenRef => !usedRefs.includes(tokenRef));
+      await Promise.all(orphanedRefs.map(tokenRef => tokenStorage.deleteToken(tokenRef)));
+      return true;
+    } catch {
+      return false;
+    }
   };
 }
 
