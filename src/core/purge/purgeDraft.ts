@@ -1,4 +1,6 @@
-import type { PurgeOptions } from './purgeRequest';
+import { isHostnameInZone } from '../network/hostname';
+import { appendLines, formatInputLine } from './editInputText';
+import { getTargetHostnames, type PurgeOptions, type PurgeRequest } from './purgeRequest';
 
 /** The unsent input of one purge mode. */
 export interface PurgeDraft {
@@ -9,3 +11,21 @@ export interface PurgeDraft {
 }
 
 export const EMPTY_PURGE_DRAFT: PurgeDraft = { inputText: '', allowedHostnames: [], options: {} };
+
+/** Appends the targets of `request` to `draft`, and applies its options and custom hostnames. */
+export function addRequestToDraft(
+  draft: PurgeDraft,
+  request: PurgeRequest,
+  zoneName: string,
+): PurgeDraft {
+  const { mode, targets, ...options } = request;
+  const lines = targets.map(target => formatInputLine(mode, target));
+  const customHostnames = getTargetHostnames(request).filter(
+    hostname => !isHostnameInZone(hostname, zoneName),
+  );
+  return {
+    inputText: appendLines(draft.inputText, lines),
+    allowedHostnames: [...draft.allowedHostnames, ...customHostnames],
+    options,
+  };
+}

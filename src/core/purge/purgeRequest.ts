@@ -27,3 +27,20 @@ export interface PurgeRequest extends PurgeOptions {
   /** Empty for the mode `everything`. */
   targets: string[];
 }
+
+/** Splits a parsed URL, prefix or host target. `path` excludes the query. */
+export function splitTarget(target: string): { hostname: string; port: string; path: string } {
+  const [, hostname = '', port = '', path = ''] =
+    /^(?:https?:\/\/)?([^/:]*)(:\d+)?([^?]*)/.exec(target) ?? [];
+  return { hostname, port, path };
+}
+
+export function getTargetHostnames({ mode, targets }: PurgeRequest): string[] {
+  return mode === 'tags' ? [] : [...new Set(targets.map(target => splitTarget(target).hostname))];
+}
+
+/** Returns the hostnames whose every file `request` covers through a host or a root prefix. */
+export function getWholeSiteHostnames({ mode, targets }: PurgeRequest): string[] {
+  const rootTargets = targets.filter(target => splitTarget(target).path.length <= 1);
+  return mode === 'files' ? [] : getTargetHostnames({ mode, targets: rootTargets });
+}
