@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { EMPTY_PURGE_DRAFT, type PurgeDraft } from '../../core/purge/purgeDraft';
-import type { PurgeMode } from '../../core/purge/purgeRequest';
+import { appendLines } from '../../core/purge/editInputText';
+import { addRequestToDraft, EMPTY_PURGE_DRAFT, type PurgeDraft } from '../../core/purge/purgeDraft';
+import type { PurgeMode, PurgeRequest } from '../../core/purge/purgeRequest';
 import type { ZoneScope } from '../../core/scope/providerScope';
 import { connectionRemoved } from '../connections/connectionsSlice';
 
@@ -24,6 +25,17 @@ function getOrCreateZoneDrafts(state: PurgeDraftsState, scope: ZoneScope): ZoneD
   return (zones[scope.zoneId] ??= { selectedMode: DEFAULT_MODE, drafts: {} });
 }
 
+/** Selects `mode`, and replaces its draft with the result of `updateDraft`. */
+function openDraft(
+  state: PurgeDraftsState,
+  { scope, mode }: DraftAction['payload'],
+  updateDraft: (draft: PurgeDraft) => PurgeDraft,
+): void {
+  const zoneDrafts = getOrCreateZoneDrafts(state, scope);
+  zoneDrafts.selectedMode = mode;
+  zoneDrafts.drafts[mode] = updateDraft(zoneDrafts.drafts[mode] ?? EMPTY_PURGE_DRAFT);
+}
+
 /** Not persisted: pasted text, such as a deploy log, can hold credentials. */
 export const purgeDraftsSlice = createSlice({
   name: 'purgeDrafts',
@@ -34,6 +46,21 @@ export const purgeDraftsSlice = createSlice({
     },
     purgeDraftChanged(state, { payload }: DraftAction<{ draft: PurgeDraft }>) {
       getOrCreateZoneDrafts(state, payload.scope).drafts[payload.mode] = payload.draft;
+    },
+    purgeLinesAdded(state, { payload }: DraftAction<{ lines: string[] }>) {
+      openDraft(state, payload, draft => ({
+        ...draft,
+        inputText: appendLines(draft.inputText, payload.lines),
+      }));
+    },
+    purgeRequestEdited(
+      state,
+      action: PayloadAction<{ scope: ZoneScope; zoneName: string; request: PurgeRequest }>,
+    ) {
+      const { scope, zoneName, request } = action.payload;
+      openDraft(state, { scope, mode: request.mode }, draft =>
+        addRequestToDraft(draft, request, zoneName),
+      );
     },
   },
   extraReducers(builder) {
@@ -49,5 +76,6 @@ export const purgeDraftsSlice = createSlice({
   },
 });
 
-export const { purgeDraftChanged, purgeModeSelected } = purgeDraftsSlice.actions;
+export const { purgeDraftChanged, purgeLinesAdded, purgeModeSelected, purgeRequestEdited } =
+  purgeDraftsSlice.actions;
 export const { selectPurgeDraft, selectPurgeMode } = purgeDraftsSlice.selectors;

@@ -1,0 +1,51 @@
+import type { TextButtonProps } from '../../../components';
+import { formatInputLine } from '../../../core/purge/editInputText';
+import { getTranslator } from '../../../i18n';
+import type { DiagnosticGroup } from './diagnosticGroups';
+import type { PurgeEditor } from './usePurgeEditor';
+
+const t = getTranslator('purge');
+
+export type Fix = Pick<TextButtonProps, 'label' | 'onPress' | 'isDisabled'>;
+
+/** Returns the fix for `group` that changes only the draft of `editor`. */
+export function getTextFixes({ code, entries }: DiagnosticGroup, editor: PurgeEditor): Fix[] {
+  const applySuggestions = (): void => editor.editEntries(entries, entry => entry.suggestion);
+  switch (code) {
+    case 'inputTooLarge':
+      return [{ label: t('editor.clear'), onPress: () => editor.updateDraft({ inputText: '' }) }];
+    case 'tooManyTargets':
+    case 'wholeSite':
+      return [];
+    case 'foreignHost': {
+      const allowedHostnames = editor.draft.allowedHostnames.concat(entries[0].hostname ?? []);
+      return [
+        { label: t('fixes.keepHostname'), onPress: () => editor.updateDraft({ allowedHostnames }) },
+        { label: t('fixes.remove'), onPress: () => editor.editEntries(entries) },
+      ];
+    }
+    case 'wildcard':
+    case 'prefixWithQuery':
+      return editor.mode === 'prefixes'
+        ? [{ label: t('fixes.usePrefix'), onPress: applySuggestions }]
+        : [{ label: t('fixes.remove'), onPress: () => editor.editEntries(entries) }];
+    case 'tagWithSpace':
+      return [{ label: t('fixes.split'), onPress: applySuggestions }];
+    case 'ambiguousName':
+    case 'decomposedAccents':
+    case 'possiblyJoined':
+    case 'prefixTooDeep':
+    case 'trailingPunctuation':
+      return [{ label: t('fixes.fix'), onPress: applySuggestions }];
+    case 'assumedPath':
+    case 'credentialsRemoved':
+    case 'ignoredText':
+    case 'pathIgnored': {
+      const keepOnlyTargets = (): void =>
+        editor.editEntries(entries, ({ target }) => target && formatInputLine(editor.mode, target));
+      return [{ label: t('fixes.cleanUp'), onPress: keepOnlyTargets }];
+    }
+    default:
+      return [{ label: t('fixes.remove'), onPress: () => editor.editEntries(entries) }];
+  }
+}
