@@ -1,12 +1,14 @@
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { itemPinned } from '../../src/store/pins/pinsSlice';
 import { preferencesChanged } from '../../src/store/preferences/preferencesSlice';
+import { purgeSaved } from '../../src/store/purge/savedPurgesSlice';
 import { catalogZoneSelected, zoneOpened } from '../../src/store/zones/zoneChoicesSlice';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { ACCOUNT_IDS, ZONE_IDS } from '../server/fixtureIds';
 import { TEST_TOKENS, type TestTokenName } from '../server/testTokens';
 import { connectTestToken } from './connectTestToken';
 import { storeSampleActivity } from './sampleActivity';
+import { createSampleSavedPurge } from './sampleSavedPurge';
 
 export interface Scenario {
   name: string;
@@ -35,7 +37,7 @@ export const SCENARIOS: Scenario[] = [
   createTokenScenario('default'),
   {
     name: 'agency',
-    description: 'Pro, with two connections, 12 zones and pinned tools',
+    description: 'Pro, with two connections, 12 zones, pinned tools and a saved purge',
     async prepare(store, services) {
       services.billing.subscription.set('active');
       await connectTestToken(store, 'default');
@@ -48,6 +50,7 @@ export const SCENARIOS: Scenario[] = [
       store.dispatch(zoneOpened(scope));
       store.dispatch(catalogZoneSelected(scope));
       AGENCY_PINS.forEach(itemKey => store.dispatch(itemPinned(itemKey)));
+      store.dispatch(purgeSaved(createSampleSavedPurge(scope)));
       await storeSampleActivity(store, services, 45);
     },
   },
