@@ -10,7 +10,7 @@ async function addCountry(app, countryName) {
 
 async function saveRule(app) {
   await app.press('Review');
-  await expect(app.getText('Checked by Cloudflare, and ready to save.')).toBeVisible();
+  await expect(app.getText('Cloudflare found no invalid settings.')).toBeVisible();
   await app.press('Save rule');
 }
 

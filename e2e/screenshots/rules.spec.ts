@@ -32,7 +32,7 @@ async function addRule(app, title, templateTitle) {
 
 async function openReview(app) {
   await app.press('Review');
-  await app.getText(/^Checked by Cloudflare|won’t accept/).waitFor();
+  await app.getText(/no invalid settings|won’t accept/).waitFor();
 }
 
 defineScreenshots('rules', {
@@ -51,11 +51,11 @@ defineScreenshots('rules', {
   builder: app => editRule(app, 'Firewall rules', 'Protect admin'),
   async 'builder-errors'(app) {
     await addRule(app, 'Firewall rules', 'Allow my office');
-    await app.fill('IP address value', '203.0.113.7, 203.0.113');
     await app.press(/^Or:/);
     await app.press('Field, Path');
     await app.press('Header', 'radio');
     await app.fill('Header name', 'x-office');
+    await app.fill('IP address value', '203.0.113.7, 203.0.113');
     await app.press('Next');
   },
   expression: app => editRule(app, 'Firewall rules', 'Guard the order API'),
@@ -91,6 +91,7 @@ defineScreenshots('rules', {
   'cache-form': app => editRule(app, 'Cache rules', 'Static files', 1),
   'redirect-list': app => openList(app, 'Redirects'),
   'redirect-form': app => editRule(app, 'Redirects', 'Drop www', 1),
+  'redirect-kind': app => editRule(app, 'Redirects', 'Drop www', 2),
   async 'redirect-loop'(app) {
     await addRule(app, 'Redirects', 'Add www');
     await app.press('All requests', 'tab');

@@ -2,4 +2,6 @@
 export const COVERAGE_EXEMPTIONS: Record<string, string> = {
   'PUT /zones/{zone_id}/dns_records/{dns_record_id}':
     'The app updates with PATCH, because PUT resets the fields that its body omits.',
+  'GET /zones/{zone_id}/pagerules/{pagerule_id}':
+    'Each write reads the whole list, because a priority is relative to the other rules.',
 };

@@ -14,6 +14,7 @@ export type RowErrorCode =
   | 'missingKey'
   | 'invalidHeaderName'
   | 'missingValue'
+  | 'multilineValue'
   | 'missingChoice'
   | 'invalidIp'
   | 'invalidNumber'
@@ -94,15 +95,17 @@ function normalizeIp(value: string): string | RowError {
 }
 
 function normalizeNumber(value: string, { field, operator }: ConditionRow): string | RowError {
-  const digits = field === 'asn' ? value.replace(/^ASN?/i, '') : value;
   const pattern = operator === 'is' ? /^\d{1,10}(\.\.\d{1,10})?$/ : /^\d{1,10}$/;
   // The provider reads a leading zero as octal.
-  return pattern.test(digits)
-    ? digits.split('..').map(Number).join('..')
+  return pattern.test(value)
+    ? value.split('..').map(Number).join('..')
     : { code: field === 'asn' ? 'invalidAsn' : 'invalidNumber', value };
 }
 
 function normalizeValue(value: string, row: ConditionRow): string | RowError {
+  if (/[\r\n]/.test(value)) {
+    return { code: 'multilineValue' };
+  }
   const isWholeValue = row.operator === 'is' || row.operator === 'oneOf';
   const isAnchoredAtStart = isWholeValue || row.operator === 'startsWith';
   switch (row.field) {
@@ -129,7 +132,8 @@ function normalizeValues(row: ConditionRow): (string | RowError)[] {
   if (isVerbatimRow(row)) {
     return splitRowText(row);
   }
-  return splitRowText(row)
+  const text = row.field === 'asn' ? row.text.replace(/\bASN?\s*(?=\d)/gi, '') : row.text;
+  return splitRowText({ ...row, text })
     .map(value => removeInvisibleCharacters(value).trim())
     .filter(value => value !== '')
     .map(value => normalizeValue(value, row));

@@ -39,7 +39,7 @@ const KEYWORDS_BY_SYMBOL: Partial<Record<string, string>> = {
 };
 
 const SYMBOL_PATTERN = /^(?:[=!<>]=|&&|\|\||\^\^|[<>~!(){}[\],*])/;
-const WORD_PATTERN = /^[$-]?[\w.:/]+/;
+const WORD_PATTERN = /^\$?[\w.:/-]+/;
 const IDENTIFIER_PATTERN = /^[a-z_]\w*(?:\.\w+)*$/i;
 const LIST_PATTERN = /^\$\w+(?:\.\w+)*$/;
 const NUMBER_PATTERN = /^(?:-?\d+|0x[\da-fA-F]+)$/;

@@ -3,7 +3,7 @@ import { URL } from 'whatwg-url-minimum';
 import { matchesSomeRequest, type RequestFacts } from '../expression/evaluateOutline';
 import { listPredicates, type Outline } from '../expression/outline';
 import { parseExpression } from '../expression/parseExpression';
-import { FIELDS } from '../expression/predicate';
+import { FIELDS, type FieldId } from '../expression/predicate';
 import { serializeExpression } from '../expression/serializeExpression';
 import { isHostnameInZone } from '../network/hostname';
 import { removeInvisibleCharacters } from '../text/invisibleCharacters';
@@ -65,15 +65,20 @@ export function normalizeBaseUrl(input: string): string | null {
   return url !== null && /^https?:\/\/[^?#]+$/i.test(url) ? url.replace(/\/$/, '') : null;
 }
 
+function listMentionedValues(outline: Outline, field: FieldId): string[] {
+  return listPredicates(outline).flatMap(({ predicate }) =>
+    predicate.field === field ? predicate.values : [],
+  );
+}
+
 function listSampleTargets({ mode, text }: RedirectTarget, outline: Outline): string[] {
   if (mode === 'url') {
     return [text];
   }
   if (mode === 'samePath') {
-    const paths = listPredicates(outline).flatMap(({ predicate }) =>
-      predicate.field === 'path' ? predicate.values : [],
+    return ['/', ...listMentionedValues(outline, 'path')].map(
+      path => text + path.replace(/^\/?/, '/'),
     );
-    return ['/', ...paths].map(path => text + path.replace(/^\/?/, '/'));
   }
   const node = parseExpression(text);
   const replacement =
@@ -100,9 +105,11 @@ export function isRedirectLoop(
   target: RedirectTarget,
   { zoneName, keepsQuery }: { zoneName: string; keepsQuery: boolean },
 ): boolean {
+  // A target without a hostname keeps the one of the request.
+  const hostnames = [zoneName, `www.${zoneName}`, ...listMentionedValues(outline, 'hostname')];
   return listSampleTargets(target, outline)
     .flatMap(sampleTarget =>
-      [zoneName, `www.${zoneName}`].map(hostname => URL.parse(sampleTarget, `https://${hostname}`)),
+      hostnames.map(hostname => URL.parse(sampleTarget, `https://${hostname}`)),
     )
     .some(
       url =>

@@ -86,10 +86,6 @@ pageRuleRoutes.get(RULES_PATH, requireRead, context =>
   ),
 );
 
-pageRuleRoutes.get(RULE_PATH, requireRead, context =>
-  sendResult(context, addPriority(context, requireRule(context))),
-);
-
 pageRuleRoutes.post(RULES_PATH, requireWrite, async context => {
   const {
     priority = 1,

@@ -38,6 +38,15 @@ function createFieldError(pointer: string, code: number, message: string): ApiEr
   return new ApiError(400, { code, message, source: { pointer } });
 }
 
+// Like the provider's message, it quotes the expression.
+function createParsingError(expression: string, cause: string): ApiError {
+  return createFieldError(
+    '/expression',
+    20127,
+    `Filter parsing error in '${expression}': ${cause}`,
+  );
+}
+
 /** Checks quotes, brackets, field names and plan limits. It is not the provider's full grammar. */
 function validateExpression(zone: Zone, expression: string): void {
   const code = expression.replace(STRING_PATTERN, ' 0 ');
@@ -48,10 +57,10 @@ function validateExpression(zone: Zone, expression: string): void {
     countOccurrences('{') !== countOccurrences('}') ||
     /\b(and|or|not|eq|ne|in|contains)\s*(\)|$)/.test(code);
   if (isIncomplete) {
-    throw createFieldError('/expression', 20127, 'Filter parsing error: unexpected end of input');
+    throw createParsingError(expression, 'unexpected end of input');
   }
   if (code.match(FIELD_PATTERN)?.some(name => !KNOWN_FIELD_PATTERN.test(name))) {
-    throw createFieldError('/expression', 20127, 'Filter parsing error: unknown identifier');
+    throw createParsingError(expression, 'unknown identifier');
   }
   if (/\bmatches\b|~/.test(code) && !hasPlan(zone, 'business')) {
     throw createFieldError(

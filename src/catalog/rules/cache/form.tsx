@@ -69,11 +69,12 @@ function writeAction(
   { mode, edgeTtl, browserTtl }: Values,
   { action_parameters: parameters }: RuleDefinition,
 ): Partial<RuleDefinition> {
+  const stopsCaching = mode === 'bypass' && parameters?.cache !== false;
   return {
     action_parameters: {
       ...parameters,
       cache: mode === 'inherit' ? undefined : mode === 'cache',
-      edge_ttl: mode === 'bypass' ? undefined : writeTtl(edgeTtl, parameters?.edge_ttl),
+      edge_ttl: stopsCaching ? undefined : writeTtl(edgeTtl, parameters?.edge_ttl),
       browser_ttl: writeTtl(browserTtl, parameters?.browser_ttl),
     },
   };

@@ -43,7 +43,8 @@ export function ConditionValueFields({
   function getErrorMessage(input: 'key' | 'text'): string | undefined {
     const invalidInput =
       error?.code === 'missingKey' || error?.code === 'invalidHeaderName' ? 'key' : 'text';
-    const isShown = input === invalidInput && (isErrorForced || touchedInputs[input]);
+    const isShown =
+      input === invalidInput && (isErrorForced || (touchedInputs[input] && row[input] !== ''));
     return error && isShown ? t(`errors.${error.code}`, { value: error.value ?? '' }) : undefined;
   }
 

@@ -22,6 +22,10 @@ export function describeStatusCode(value: number): Option<number> {
   };
 }
 
+function isPermanent(statusCode: number): boolean {
+  return statusCode === 301 || statusCode === 308;
+}
+
 function formatTarget({ mode, text }: RedirectTarget): string {
   if (mode === 'url') {
     return text;
@@ -36,10 +40,11 @@ export function describeRedirect(
   statusCode = DEFAULT_STATUS_CODE,
 ): ActionDescription {
   const target = formatTarget(redirectTarget);
-  const { label, description } = describeStatusCode(statusCode);
   return {
-    label,
-    description,
+    label: t(isPermanent(statusCode) ? 'redirect.permanentLabel' : 'redirect.temporaryLabel', {
+      statusCode,
+    }),
+    description: describeStatusCode(statusCode).description,
     icon: CornerUpRight,
     tone: 'accent',
     detail: t('redirect.detail', { target }),
@@ -61,6 +66,6 @@ export function getRedirectWarnings(
 ): (string | false)[] {
   return [
     isLoop && t('redirect.loopWarning'),
-    (statusCode === 301 || statusCode === 308) && t('redirect.permanentWarning'),
+    isPermanent(statusCode) && t('redirect.permanentWarning'),
   ];
 }

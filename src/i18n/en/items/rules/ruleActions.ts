@@ -123,7 +123,7 @@ export const ruleActions = {
     kind: 'Kind of redirect',
     kindQuestion: 'Is the move permanent?',
     statuses: {
-      '301': { label: 'Permanent (301)', description: 'Browsers and search engines remember it' },
+      '301': { label: 'Permanent (301)', description: 'Browsers remember it' },
       '302': { label: 'Temporary (302)', description: 'Safe to change later' },
       '303': { label: 'See other (303)', description: 'Temporary, and always loads a page' },
       '307': { label: 'Temporary (307)', description: 'Resends forms and API calls' },
@@ -133,6 +133,8 @@ export const ruleActions = {
     keepsQueryHint: 'What follows the question mark',
     detail: 'To {{target}}',
     verb: 'Redirect',
+    permanentLabel: 'Permanent redirect ({{statusCode}})',
+    temporaryLabel: 'Temporary redirect ({{statusCode}})',
     effect: 'Redirect {{requests}} to {{target}}',
     loopWarning:
       'The new address matches this rule too, so visitors are redirected in an endless loop.',
@@ -231,7 +233,7 @@ export const ruleActions = {
     patternHint: '* stands for any text. Without https:// it matches HTTP too.',
     invalidPattern: 'Enter a URL of {{zoneName}}, such as {{zoneName}}/blog/*',
     modes: {
-      settings: { label: 'Change settings', description: 'Caching and security for these URLs' },
+      settings: { label: 'Change settings', description: 'Caching, security and more' },
       forward: { label: 'Forward', description: 'Send visitors to another address' },
       https: { label: 'Always use HTTPS', description: 'Send HTTP visitors to HTTPS' },
     },

@@ -225,6 +225,7 @@ export const ruleConditions = {
     missingKey: 'Enter its name',
     invalidHeaderName: 'A header name has only letters, digits and dashes',
     missingValue: 'Enter a value',
+    multilineValue: 'Enter one value, or choose “is one of”',
     missingChoice: 'Choose at least one',
     invalidIp: '“{{value}}” isn’t an IP address or range',
     invalidNumber: '“{{value}}” isn’t a whole number',

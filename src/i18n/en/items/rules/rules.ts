@@ -1,6 +1,6 @@
 export const rules = {
   summary_one: '{{count}} rule',
-  summary_other: '{{count}} rules, run in order',
+  summary_other: '{{count}} rules, in order',
   unnamed: 'Unnamed rule',
   add: 'Add rule',
   edit: 'Edit rule',
@@ -25,7 +25,7 @@ export const rules = {
   },
   templates: {
     title: 'Start from a template',
-    blank: { title: 'Start from scratch', description: 'Choose the requests and what happens' },
+    blank: { title: 'Start from scratch', description: 'Build it step by step' },
   },
   detail: {
     on: 'This rule is in effect. {{orderNote}}',
@@ -51,7 +51,7 @@ export const rules = {
   },
   dryRun: {
     checking: 'Checking the rule with Cloudflare…',
-    accepted: 'Checked by Cloudflare, and ready to save.',
+    accepted: 'Cloudflare found no invalid settings.',
     rejected: 'Cloudflare won’t accept this rule',
     unavailable: 'Couldn’t check the rule first',
   },

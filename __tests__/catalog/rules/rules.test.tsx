@@ -1,0 +1,16 @@
+import { setUpFakeProvider } from '../../support/fakeProvider';
+import { describeChanges } from './changes.suite';
+import { describeFirewallRules } from './firewall.suite';
+import { describeFormValues } from './formValues.suite';
+import { describeProductForms } from './productForms.suite';
+import { describeSentences } from './sentences.suite';
+import { describeWarnings } from './warnings.suite';
+
+const provider = setUpFakeProvider();
+
+describeSentences();
+describeWarnings();
+describeFormValues(provider);
+describeChanges(provider);
+describeFirewallRules(provider);
+describeProductForms(provider);
