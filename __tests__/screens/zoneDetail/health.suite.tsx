@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { ZONE_IDS } from '../../../dev/server/fixtureIds';
 import { getWriteRequests } from '../../support/fakeProvider';
 import { press } from '../../support/interactions';
+import { renderRoute } from '../../support/render';
+import { createSession } from '../../support/testStore';
 import { getStoredSetting } from './helpers';
 import { renderZone } from './renderZone';
 
@@ -41,6 +43,16 @@ export function describeHealth(provider) {
       await press('Change SSL mode');
 
       expect(await screen.findByLabelText('SSL mode, Flexible')).toBeOnTheScreen();
+    });
+
+    test('links a paused zone to its own pause control', async () => {
+      const session = await createSession(provider, { tokenName: 'agency' });
+      renderRoute(session, 'ZoneDetail', { zoneId: ZONE_IDS.paused, screen: 'Dns' });
+
+      await press(/^Health, Paused/);
+      await press('Open pause controls');
+
+      expect(await screen.findByLabelText(/^Zone: shop\.example/)).toBeOnTheScreen();
     });
 
     test('names the permission that the SSL row needs', async () => {

@@ -125,6 +125,22 @@ export function describeZoneSettings(provider) {
       expect(await screen.findByText('Cache bypassed for 2 h 41 min')).toBeOnTheScreen();
     });
 
+    test('shows an expired development mode as off, and turns it on again', async () => {
+      const setting = getStoredSetting(provider, 'development_mode');
+      Object.assign(setting, { value: 'on', modified_on: getTimestamp() });
+      const { services } = await renderSettings();
+      await screen.findByText('Cache bypassed for 3 h');
+      setting.modified_on = getTimestamp({ hours: -4 });
+      services.clock.advance(4 * 3_600_000);
+      // Renders the tab again without waiting for the countdown's timer.
+      await press('Brotli', 'switch');
+      await screen.findByText('Bypass the cache for 3 hours');
+
+      await press('Development mode', 'switch');
+
+      expect(await screen.findByText('Cache bypassed for 3 h')).toBeOnTheScreen();
+    });
+
     test('names the missing edit permission', async () => {
       await renderSettings({ tokenName: 'readOnly' });
 

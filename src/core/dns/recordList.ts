@@ -58,12 +58,10 @@ export function createRecordList(
       record,
       formattedAnswer,
       searchText: `${name} ${displayName === name ? '' : displayName} ${formattedAnswer} ${comment}`,
-      sortKey: `${getNameRank(name, zoneName)}${name} ${getTypeSortKey(type)}`,
+      sortKey: `${getNameRank(name, zoneName)}${name} ${getTypeSortKey(type)} ${formattedAnswer}`,
     };
   });
-  return entries.sort(
-    (left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey),
-  );
+  return entries.sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1));
 }
 
 export function listRecordTypes(entries: readonly RecordListEntry[]): string[] {

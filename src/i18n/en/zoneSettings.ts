@@ -27,12 +27,15 @@ export const zoneSettings = {
     v13: 'Refuses older phones and API clients',
   },
   securityLevels: {
-    off: { label: 'Off', description: 'Nobody. Enterprise plans only.' },
-    essentially_off: { label: 'Essentially off', description: 'Only the worst offenders' },
-    low: { label: 'Low', description: 'Only the most threatening visitors' },
-    medium: { label: 'Medium', description: 'Moderate and serious threats' },
-    high: { label: 'High', description: 'Anyone who was recently a threat' },
-    under_attack: { label: 'Under Attack', description: 'Every visitor' },
+    off: { label: 'Off', description: 'No challenges. Enterprise only.' },
+    essentially_off: {
+      label: 'Essentially off',
+      description: 'Challenges only the worst offenders',
+    },
+    low: { label: 'Low', description: 'Challenges serious threats' },
+    medium: { label: 'Medium', description: 'Challenges moderate threats too' },
+    high: { label: 'High', description: 'Challenges any recent threat' },
+    under_attack: { label: 'Under Attack', description: 'Challenges every visitor' },
   },
   securityNote:
     'Cloudflare now tunes this by itself. Under Attack is the choice that still matters.',

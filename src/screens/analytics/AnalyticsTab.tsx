@@ -1,5 +1,5 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 
 import {
   ChipGroup,
@@ -14,7 +14,7 @@ import {
 import { QueryFallback, StatusBanners } from '../../containers';
 import { TRAFFIC_RANGES, type Traffic, type TrafficRange } from '../../core/analytics/traffic';
 import { needsAttention, type Zone } from '../../core/zone/zone';
-import { useListFilter, useProviderQuery } from '../../hooks';
+import { useAppNavigation, useListFilter, useProviderQuery } from '../../hooks';
 import { getTranslator } from '../../i18n';
 import { formatCountry } from '../../i18n/countries';
 import { formatTime } from '../../i18n/format';
@@ -92,7 +92,18 @@ function explainNoTraffic(zone: Zone): string {
   });
 }
 
+/** From iOS 26 a swipe anywhere goes back, which would take over a drag along a chart. */
+function useEdgeOnlyBackGesture(): void {
+  const navigation = useAppNavigation();
+  useLayoutEffect(() => {
+    const navigatorType: string = navigation.getState().type;
+    const stackNavigation = navigatorType === 'tab' ? navigation.getParent() : navigation;
+    stackNavigation?.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
+}
+
 export function AnalyticsTab({ zone, scope }: ZoneTabProps): ReactElement {
+  useEdgeOnlyBackGesture();
   const [range, setRange] = useListFilter<TrafficRange>('analytics/range', '24h');
   const query = useProviderQuery(trafficQuery, { ...scope, range });
 

@@ -28,7 +28,9 @@ export function writeZoneSetting(
     const current = await getZoneSetting<string>(client, scope.zoneId, settingId);
     const before = current.value;
     await dispatch(zoneSettingQuery.setData(args, current));
-    if (cachedValue !== undefined && before !== cachedValue && before !== value) {
+    // The cache holds `value` itself when an expired development mode is turned on again.
+    const isEdited = cachedValue !== undefined && cachedValue !== value;
+    if (isEdited && before !== cachedValue && before !== value) {
       throw new ProviderRequestError({ kind: 'conflict' });
     }
     // Stored before the write, because a write that times out may still be applied.
@@ -38,6 +40,11 @@ export function writeZoneSetting(
     try {
       const updated = await updateZoneSetting(client, scope.zoneId, settingId, value);
       await dispatch(zoneSettingQuery.setData(args, updated));
+      if (before === 'under_attack' && value !== before) {
+        dispatch(
+          zoneChoicesChanged({ scope, choices: { securityLevelBeforeUnderAttack: undefined } }),
+        );
+      }
       return { settingId, before, after: updated.value };
     } catch (error) {
       if (toProviderError(error).isOutcomeUnknown) {
