@@ -33,6 +33,10 @@ async function loadRecord(relativeName) {
   return (await loadRecords()).find(({ name }) => name === `${relativeName}.example.com`);
 }
 
+function getFields(record) {
+  return { ...record, id: undefined, modifiedOn: undefined };
+}
+
 function parseForm(values) {
   const { record, errors } = checkFormValues(values, { zone: session.zone, otherRecords: [] });
   expect(errors).toEqual({});
@@ -132,9 +136,12 @@ describe('edit', () => {
   test('a new address keeps the comment, the tags and the settings', async () => {
     findStoredRecord(provider, 'api').settings = { ipv4_only: true };
 
-    const { modifiedOn, ...before } = await editRecord('api', { content: '192.0.2.21' });
+    const before = await editRecord('api', { content: '192.0.2.21' });
 
-    expect(await loadRecord('api')).toMatchObject({ ...before, content: '192.0.2.21' });
+    expect(getFields(await loadRecord('api'))).toEqual({
+      ...getFields(before),
+      content: '192.0.2.21',
+    });
   });
 
   test('a type change is one batch that keeps the comment and the tags', async () => {
@@ -156,7 +163,6 @@ describe('edit', () => {
 });
 
 describe('undo', () => {
-  const getFields = ({ id, modifiedOn, ...fields } = {}) => fields;
   const changes = [
     ['a creation', 'new', () => createRecord({ content: '192.0.2.7' })],
     ['an edit', 'mail', () => editRecord('mail', { proxied: true, comment: 'Webmail' })],

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ZONE_IDS } from '../../../dev/server/fixtureIds';
+import { selectCatalogZone } from '../../../src/store/zones/zoneSelectors';
 import { getWriteRequests } from '../../support/fakeProvider';
 import { press } from '../../support/interactions';
 import { renderRoute } from '../../support/render';
@@ -45,14 +46,19 @@ export function describeHealth(provider) {
       expect(await screen.findByLabelText('SSL mode, Flexible')).toBeOnTheScreen();
     });
 
-    test('links a paused zone to its own pause control', async () => {
+    test('opens the pause controls for the paused zone', async () => {
       const session = await createSession(provider, { tokenName: 'agency' });
       renderRoute(session, 'ZoneDetail', { zoneId: ZONE_IDS.paused, screen: 'Dns' });
 
       await press(/^Health, Paused/);
       await press('Open pause controls');
 
-      expect(await screen.findByLabelText(/^Zone: shop\.example/)).toBeOnTheScreen();
+      const { connectionId, accountId } = session.scope;
+      await waitFor(() =>
+        expect(selectCatalogZone(session.store.getState(), connectionId, accountId).id).toBe(
+          ZONE_IDS.paused,
+        ),
+      );
     });
 
     test('names the permission that the SSL row needs', async () => {

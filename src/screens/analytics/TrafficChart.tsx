@@ -33,8 +33,7 @@ interface TrafficChartProps extends PlotProps {
   onSelect: (index: number | undefined) => void;
 }
 
-// Memoized, because LineChart is too slow to render on every move of the readout.
-const Plot = memo(function Plot({
+function Plot({
   values,
   color,
   width,
@@ -71,7 +70,10 @@ const Plot = memo(function Plot({
       animationDuration={0}
     />
   );
-});
+}
+
+// LineChart is too slow to render on every move of the readout.
+const MemoizedPlot = memo(Plot);
 
 function AxisLabel(textProps: TextProps): ReactElement {
   return (
@@ -139,7 +141,7 @@ export function TrafficChart({
           </AxisLabel>
         ))}
         <View style={[styles.plot, { width: plotWidth }]}>
-          <Plot
+          <MemoizedPlot
             values={values}
             color={color}
             width={plotWidth}
