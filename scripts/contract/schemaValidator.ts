@@ -46,7 +46,8 @@ export function createSchemaValidator(
 ): SchemaValidator {
   const document = normalizeDocument(source, direction);
   // Without a logger, Ajv ignores the provider's own formats silently.
-  const ajv = new Ajv({ strict: false, logger: false });
+  // Without `multipleOfPrecision`, floating-point division rejects 0.57 as a multiple of 0.01.
+  const ajv = new Ajv({ strict: false, logger: false, multipleOfPrecision: 8 });
   addFormats(ajv);
   ajv.addSchema(document, DOCUMENT_ID);
 
