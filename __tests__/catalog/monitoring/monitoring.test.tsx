@@ -1,0 +1,14 @@
+import { setUpFakeProvider } from '../../support/fakeProvider';
+import { describeHealthChecks } from './healthChecks.suite';
+import { describeLoadBalancerPools } from './loadBalancerPools.suite';
+import { describeSecurityEvents } from './securityEvents.suite';
+import { describeSpeedTests } from './speedTests.suite';
+import { describeWaitingRooms } from './waitingRooms.suite';
+
+const provider = setUpFakeProvider();
+
+describeSecurityEvents(provider);
+describeSpeedTests(provider);
+describeHealthChecks(provider);
+describeLoadBalancerPools(provider);
+describeWaitingRooms(provider);
