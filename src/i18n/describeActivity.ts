@@ -8,12 +8,16 @@ export function formatEntryResult({ result, isOutcomeUnknown }: ActivityEntry): 
   return t(`results.${isOutcomeUnknown ? 'unknown' : result}`);
 }
 
-export function describeEntryFailure({ result, error }: ActivityEntry): ErrorDescription | null {
+export function describeEntryFailure({
+  result,
+  error,
+  missingPermission,
+}: ActivityEntry): ErrorDescription | null {
   if (result !== 'failure') {
     return null;
   }
   // A failure has no error when the process ended before the response arrived.
   return error === undefined
     ? { title: t('interrupted.title'), message: t('interrupted.message') }
-    : describeError(error);
+    : describeError(error, missingPermission);
 }

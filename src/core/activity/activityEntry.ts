@@ -1,5 +1,6 @@
 import type { FieldChange } from '../change/fieldChanges';
 import type { ProviderError } from '../errors/providerError';
+import type { Permission } from '../permissions/permission';
 import type { PurgeRequest } from '../purge/purgeRequest';
 
 export const MAX_ACTIVITY_ENTRY_COUNT = 10_000;
@@ -38,6 +39,8 @@ export interface ActivityEntry {
   at: string;
   fieldChanges: FieldChange[];
   error?: ProviderError;
+  /** Set when `error` is a permission denial. */
+  missingPermission?: Permission;
   isOutcomeUnknown?: boolean;
   purge?: PurgeRequest;
   undo?: UndoRecord;

@@ -71,7 +71,7 @@ export const paywall = {
     title: 'Plan',
     usage: 'What you use',
     usedOfLimit: '{{usedCount}} of {{limit}}',
-    usedWithoutLimit: '{{usedCount}} · no limit',
+    usedWithoutLimit: '{{usedCount}}, with no limit',
     limits: { connections: 'Connections', pins: 'Pinned tools', exports: 'Exports this month' },
     overLimit: {
       connections: 'All but the oldest are read-only.',

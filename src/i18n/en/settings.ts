@@ -29,7 +29,6 @@ export const settings = {
     switch: 'Switch to this connection',
     permissions: 'Permissions',
     rename: 'Rename',
-    renameTitle: 'Rename connection',
     renamed: 'Connection renamed',
     replaceToken: 'Replace token',
     delete: 'Delete connection',
@@ -59,7 +58,7 @@ export const settings = {
       activity: {
         title: 'Activity and preferences',
         message:
-          'Your newest {{total}} changes, pins, saved purges and settings. No secret values.',
+          'Settings, pins, saved purges and your newest {{total}} changes. No secret values.',
       },
       caches: {
         title: 'Offline copies',

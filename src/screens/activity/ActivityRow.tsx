@@ -25,6 +25,7 @@ export function ActivityRow({
   const isOtherConnection = useConnectionId() !== entry.connectionId;
   const undoAttempt = useAppSelector(state => selectUndoAttempt(state, entry.id));
   const { status, ...iconProps } = getEntryAppearance(entry, undoAttempt);
+  const hasBadge = status.tone !== 'success';
 
   return (
     <ListRow
@@ -37,7 +38,8 @@ export function ActivityRow({
         formatTimestamp(entry.at),
       )}
       maxLineCount={2}
-      badge={status.tone !== 'success' && <Badge {...status} />}
+      badge={hasBadge && <Badge {...status} />}
+      hasChevron={!hasBadge}
     />
   );
 }

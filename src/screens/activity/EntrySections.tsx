@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { findWorkspaceItem } from '../../catalog/registry';
 import { FieldChangeList, ListRow, RowGroup, Section, ValueRow } from '../../components';
 import type { ActivityEntry } from '../../core/activity/activityEntry';
-import { getActivityKind } from '../../core/activity/filterActivity';
 import {
   useAppNavigation,
   useAppSelector,
@@ -82,6 +81,7 @@ export function EntryDetailsSection({ entry }: EntryProps): ReactElement {
   const connections = useAppSelector(selectConnections);
   const isActiveConnection = useConnectionId() === entry.connectionId;
   const zone = useZone(entry);
+  const item = findWorkspaceItem(entry.itemKey);
   const openZone =
     zone && isActiveConnection
       ? () => dispatch(navigationRequested({ destination: { type: 'zone', zoneId: zone.id } }))
@@ -91,10 +91,7 @@ export function EntryDetailsSection({ entry }: EntryProps): ReactElement {
     <Section title={tCommon('details')}>
       <RowGroup>
         <ValueRow label={t('entry.time')} value={formatDateTime(entry.at)} />
-        <ValueRow
-          label={t('entry.product')}
-          value={findWorkspaceItem(entry.itemKey)?.title ?? t(`kinds.${getActivityKind(entry)}`)}
-        />
+        {item && <ValueRow label={t('entry.product')} value={item.title} />}
         {entry.zoneName !== undefined && (
           <ValueRow label={t('entry.zone')} value={entry.zoneName} onPress={openZone} />
         )}

@@ -35,7 +35,7 @@ export function RenameConnectionScreen({
   useCloseOnSuccess(isSubmitSuccessful, t('connection.renamed'));
 
   return (
-    <ModalFrame title={t('connection.renameTitle')} onClose={() => navigation.goBack()}>
+    <ModalFrame title={t('connection.rename')} onClose={() => navigation.goBack()}>
       <Screen footer={<Button label={tCommon('save')} onPress={() => void saveLabel()} />}>
         <FormProvider {...form}>
           <FormTextField

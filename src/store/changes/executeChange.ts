@@ -59,6 +59,7 @@ function completeEntry<Result>(
     ...entry,
     result: 'failure',
     error: outcome.error,
+    missingPermission: outcome.error.kind === 'permissionDenied' ? change.permission : undefined,
     isOutcomeUnknown: outcome.error.isOutcomeUnknown,
   };
 }
