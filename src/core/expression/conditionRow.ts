@@ -10,7 +10,7 @@ export interface ConditionRow extends Omit<Predicate, 'values'> {
   text: string;
 }
 
-export type RowErrorCode =
+type RowErrorCode =
   | 'missingKey'
   | 'invalidHeaderName'
   | 'missingValue'

@@ -6,7 +6,7 @@ export interface SentencePart {
   style: 'plain' | 'field' | 'value' | 'code';
 }
 
-export interface Vocabulary {
+interface Vocabulary {
   and: string;
   or: string;
   /** Precedes a negated group. */

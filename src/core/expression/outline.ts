@@ -4,7 +4,7 @@ import type { Predicate } from './predicate';
 import { readPredicate } from './readPredicate';
 import { serializeExpression } from './serializeExpression';
 
-export interface OutlineGroup {
+interface OutlineGroup {
   type: 'group';
   operator: 'and' | 'or';
   isNegated: boolean;

@@ -1,5 +1,5 @@
 /** A `map` field holds named lists of strings, such as the headers. */
-export type FieldKind = 'text' | 'map' | 'choice' | 'ip' | 'number' | 'boolean';
+type FieldKind = 'text' | 'map' | 'choice' | 'ip' | 'number' | 'boolean';
 
 /** The fields that have words. The first of `names` is the current one, and the others are aliases. */
 export const FIELDS = {

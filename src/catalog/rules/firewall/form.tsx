@@ -31,7 +31,7 @@ const schema = rulesetFormSchema
       action !== 'skip' || skipTargets.length > 0 || hasOtherSkipTargets,
     {
       path: ['skipTargets'],
-      message: t('firewall.missingSkipTarget'),
+      error: t('firewall.missingSkipTarget'),
     },
   );
 

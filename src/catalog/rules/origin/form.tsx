@@ -36,7 +36,7 @@ const schema = rulesetFormSchema
   })
   .refine(values => OVERRIDE_NAMES.some(name => values[name] !== ''), {
     path: ['port'],
-    message: tForms('required'),
+    error: tForms('required'),
   });
 
 type Values = z.infer<typeof schema>;

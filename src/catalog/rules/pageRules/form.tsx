@@ -52,12 +52,12 @@ function createSchema(zone: RuleZone): z.ZodType<Values, Values> {
       .refine(
         ({ mode, forwardUrl }) =>
           mode !== 'forward' || normalizeTargetUrl(forwardUrl)?.startsWith('/') === false,
-        { path: ['forwardUrl'], message: t('redirect.invalidUrl') },
+        { path: ['forwardUrl'], error: t('redirect.invalidUrl') },
       )
       .refine(
         ({ mode, settings, hasOtherActions }) =>
           mode !== 'settings' || settings.length > 0 || hasOtherActions,
-        { path: ['settings'], message: t('page.missingSetting') },
+        { path: ['settings'], error: t('page.missingSetting') },
       )
   );
 }

@@ -17,7 +17,7 @@ const partSchema = z
   .object({ mode: z.enum(MODES), text: z.string().trim() })
   .refine(({ mode, text }) => mode !== 'expression' || text !== '', {
     path: ['text'],
-    message: tForms('required'),
+    error: tForms('required'),
   });
 
 const schema = rulesetFormSchema
