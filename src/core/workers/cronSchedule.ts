@@ -16,7 +16,7 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 /** A schedule in UTC. Each frequency reads only some of the fields. */
-export interface CronSchedule {
+interface CronSchedule {
   frequency: (typeof CRON_FREQUENCIES)[number];
   minuteInterval: number;
   hourInterval: number;

@@ -1,7 +1,7 @@
 import { isHostnameInZone, normalizeHostname } from '../network/hostname';
 import { removeInvisibleCharacters } from '../text/invisibleCharacters';
 
-export interface RoutePattern {
+interface RoutePattern {
   /** Empty when the pattern matches both HTTP and HTTPS. */
   scheme: string;
   /** `*` matches the hostname and its subdomains, and `*.` only its subdomains. */

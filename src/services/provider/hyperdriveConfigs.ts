@@ -1,6 +1,6 @@
 import { encodePath, listAllPages, type ListOptions, type ProviderClient } from './client';
 
-export interface HyperdriveOrigin {
+interface HyperdriveOrigin {
   scheme?: string;
   database?: string;
   user?: string;

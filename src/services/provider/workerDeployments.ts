@@ -19,7 +19,7 @@ export interface WorkerVersion extends AuthoredResource {
   migration_tag?: string | null;
 }
 
-export interface WorkerRollback {
+interface WorkerRollback {
   versionId: string;
   message: string;
   /** Deploys the version although secrets have changed since. */

@@ -1,4 +1,5 @@
 import Database from 'lucide-react-native/icons/database';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactElement } from 'react';
 
 import {
@@ -43,8 +44,6 @@ function D1DatabaseDetail({ scope, row }: { scope: AccountScope; row: D1Database
   const bookmark = useProviderQuery(d1BookmarkQuery, target);
   const database = query.data;
   const { name, file_size, read_replication } = database;
-  // The list does not report replication.
-  const isReplicationPending = !read_replication && query.isFetching;
   return (
     <DetailPage
       title={t('detailTitle')}
@@ -58,14 +57,11 @@ function D1DatabaseDetail({ scope, row }: { scope: AccountScope; row: D1Database
       }}
     >
       <ResourceHeading icon={Database} title={name} explanation={t('explanation')} />
-      <HStack gap="md" align="stretch">
+      <HStack>
         <StatCard
+          icon={HardDrive}
           label={t('fields.size')}
           value={typeof file_size === 'number' ? formatBytes(file_size) : tCommon('unknown')}
-        />
-        <StatCard
-          label={t('fields.replication')}
-          value={isReplicationPending ? undefined : formatReplication(read_replication?.mode)}
         />
       </HStack>
       <Section title={t('timeTravel.title')} footnote={t('timeTravel.hint')}>
@@ -87,6 +83,12 @@ function D1DatabaseDetail({ scope, row }: { scope: AccountScope; row: D1Database
             label={tStorage('jurisdiction')}
             value={formatJurisdiction(database.jurisdiction)}
           />
+          {read_replication && (
+            <ValueRow
+              label={t('fields.replication')}
+              value={formatReplication(read_replication.mode)}
+            />
+          )}
           <ValueRow label={tCommon('created')} value={formatDate(database.created_at)} />
           <ValueRow
             label={t('fields.id')}

@@ -42,11 +42,11 @@ export function createRestoreSchema(
     })
     .refine(values => values.mode !== 'time' || getRestoreTime(values) <= getCurrentTime(), {
       path: ['hour'],
-      message: t('restore.futureTime'),
+      error: t('restore.futureTime'),
     })
     .refine(
       ({ mode, bookmark }) => mode !== 'bookmark' || /^[\da-f]+(-[\da-f]+)+$/i.test(bookmark),
-      { path: ['bookmark'], message: t('restore.invalidBookmark') },
+      { path: ['bookmark'], error: t('restore.invalidBookmark') },
     );
 }
 

@@ -109,7 +109,7 @@ function KvKeyDetail({ row, ...parent }: KvNamespacePageProps & { row: KvKey }):
         }}
         caption={namespace.title}
       />
-      <SectionFallback query={query} />
+      {query.error?.kind !== 'notFound' && <SectionFallback query={query} />}
       {entry && <ValueSection value={entry.value} />}
       {metadataFields.length > 0 && (
         <Section title={t('fields.metadata')}>

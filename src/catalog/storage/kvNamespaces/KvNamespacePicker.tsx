@@ -54,11 +54,10 @@ export function KvNamespacePicker({ scope, page, prompt }: KvNamespacePickerProp
       sortOrders={SORT_ORDERS}
       renderRow={namespace => (
         <ListRow
-          icon={Library}
           title={namespace.title}
           subtitle={namespace.id}
           subtitleVariant="mono"
-          maxLineCount={1}
+          maxLineCount={2}
           onPress={() => openPage(page, { scope, namespace })}
         />
       )}

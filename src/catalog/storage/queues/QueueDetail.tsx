@@ -1,5 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Layers from 'lucide-react-native/icons/layers';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
@@ -16,9 +17,16 @@ import { ChangeRow, ChangeSection, useConfirmChange } from '../../../containers'
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { useCopyToClipboard, useProviderQuery, type QueryResult } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
-import { formatBytes, formatCount, formatDate, formatRelativeTime } from '../../../i18n/format';
+import {
+  formatBytes,
+  formatCount,
+  formatDate,
+  formatRelativeTime,
+  joinDetails,
+} from '../../../i18n/format';
 import type { Queue, QueueMetrics } from '../../../services/provider/queues';
 import { definePage, useOpenPage } from '../../shared';
+import { ConfirmationRow } from '../../shared/ConfirmationRow';
 import { DeleteRow } from '../../workers/shared/DeleteRow';
 import { DetailPage } from '../../workers/shared/DetailPage';
 import { SectionFallback } from '../../workers/shared/SectionFallback';
@@ -40,17 +48,18 @@ function Backlog({ query }: { query: QueryResult<QueueMetrics> }): ReactElement 
   }
   const oldestTime = metrics?.oldest_message_timestamp_ms;
   return (
-    <HStack gap="md" align="stretch">
+    <HStack>
       <StatCard
+        icon={Layers}
         label={t('backlog.count')}
         value={metrics && formatCount(metrics.backlog_count ?? 0)}
         caption={
-          oldestTime ? t('backlog.oldest', { time: formatRelativeTime(oldestTime) }) : undefined
+          metrics &&
+          joinDetails(
+            formatBytes(metrics.backlog_bytes ?? 0),
+            Boolean(oldestTime) && t('backlog.oldest', { time: formatRelativeTime(oldestTime) }),
+          )
         }
-      />
-      <StatCard
-        label={t('backlog.size')}
-        value={metrics && formatBytes(metrics.backlog_bytes ?? 0)}
       />
     </HStack>
   );
@@ -113,14 +122,7 @@ function QueueDetail({ scope, row }: { scope: AccountScope; row: Queue }): React
           title={t('edit')}
           onPress={() => openPage(queueFormPage, { scope, queue })}
         />
-        <ChangeRow
-          scope={scope}
-          permission="queues.edit"
-          icon={Eraser}
-          title={t('purge.action')}
-          isDestructive
-          onPress={() => confirmChange(buildQueueConfirmation(scope, queue, 'purge'))}
-        />
+        <ConfirmationRow confirmation={buildQueueConfirmation(scope, queue, 'purge')} />
         <DeleteRow {...buildQueueConfirmation(scope, queue, 'remove')} />
       </ChangeSection>
     </DetailPage>

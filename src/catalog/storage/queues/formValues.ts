@@ -35,7 +35,7 @@ export function createQueueSchema(isNew: boolean): z.ZodType<QueueFormValues, Qu
     })
     .refine(values => values.retentionSeconds > values.delaySeconds, {
       path: ['retentionSeconds'],
-      message: t('form.expiresBeforeDelivery'),
+      error: t('form.expiresBeforeDelivery'),
     });
 }
 

@@ -54,7 +54,7 @@ export function buildBucketDeletion(target: BucketScope): Change {
 /** Confirms turning the r2.dev address on when it is off, and off when it is on. */
 export function buildPublicAccessConfirmation(
   target: BucketScope,
-  { domain, enabled }: R2Domain,
+  { enabled }: R2Domain,
   customDomains: readonly R2Domain[] = [],
 ): ChangeConfirmation {
   const name = target.bucketName;
@@ -62,8 +62,7 @@ export function buildPublicAccessConfirmation(
   const domains = formatEnabledDomains(customDomains);
   return {
     title: t(`${operation}.title`, { name }),
-    message: t(`${operation}.message`, { domain }),
-    emphasis: [domain],
+    message: t(`${operation}.message`),
     warning: enabled && domains !== '' ? t('disable.warning', { domains }) : undefined,
     confirmLabel: t(`${operation}.confirm`),
     icon: enabled ? Lock : Globe,

@@ -18,7 +18,7 @@ import { rollBackWorker } from '../../../services/provider/workerDeployments';
 import { defineFormPage } from '../../shared';
 import { SectionFallback } from '../shared/SectionFallback';
 import type { WorkerPageProps } from '../shared/workerQueries';
-import { formatVersion, getRollbackBlocker } from './presentation';
+import { describeWorkerDeployment, formatVersion, getRollbackBlocker } from './presentation';
 import { DEPLOYMENT_QUERIES, workerDeploymentsQuery, workerVersionsQuery } from './queries';
 
 const t = getTranslator('workerDeployments');
@@ -52,7 +52,11 @@ function RollbackForm({
       value: id,
       label: formatVersion(id, versions),
       description:
-        blocker ?? joinDetails(annotations?.['workers/message'], formatRelativeTime(created_on)),
+        blocker ??
+        joinDetails(
+          describeWorkerDeployment({ id, annotations }, false).title,
+          formatRelativeTime(created_on),
+        ),
       isDisabled: blocker !== undefined,
     };
   });

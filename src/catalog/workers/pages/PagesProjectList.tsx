@@ -42,7 +42,7 @@ export function PagesProjectList({ scope }: { scope: AccountScope }): ReactEleme
           title={project.name}
           subtitle={getProjectHostnames(project)[0]}
           status={describeProjectStatus(project).status}
-          maxLineCount={2}
+          maxLineCount={1}
           onPress={() => openPage(pagesProjectDetailPage, { scope, row: project })}
         />
       )}

@@ -38,7 +38,7 @@ export function createRouteSchema(
     })
     .refine(({ action, script }) => action === 'bypass' || script !== '', {
       path: ['script'],
-      message: t('form.chooseWorker'),
+      error: t('form.chooseWorker'),
     });
 }
 

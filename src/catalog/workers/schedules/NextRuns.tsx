@@ -1,10 +1,11 @@
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { RowGroup, Section, ValueRow } from '../../../components';
 import { getNextRunTimes, parseCron } from '../../../core/workers/cronSchedule';
 import { useServices } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
-import { formatDateTime, formatRelativeTime } from '../../../i18n/format';
+import { formatTimeUntilRun } from './presentation';
 
 const t = getTranslator('workerSchedules');
 
@@ -21,8 +22,8 @@ export function NextRuns({ cron }: { cron: string }): ReactElement | null {
           {getNextRunTimes(schedule, currentTime, RUN_COUNT).map(runTime => (
             <ValueRow
               key={runTime}
-              label={formatDateTime(runTime)}
-              value={formatRelativeTime(runTime, currentTime)}
+              label={format(runTime, 'EEEE d MMM, HH:mm')}
+              value={formatTimeUntilRun(runTime, currentTime)}
             />
           ))}
         </RowGroup>

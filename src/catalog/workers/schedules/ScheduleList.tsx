@@ -5,10 +5,10 @@ import { ListRow } from '../../../components';
 import { getNextRunTimes, parseCron } from '../../../core/workers/cronSchedule';
 import { useProviderQuery, useScreenTitle, useServices } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
-import { formatRelativeTime, joinDetails } from '../../../i18n/format';
+import { joinDetails } from '../../../i18n/format';
 import { definePage, ResourceList, useOpenPage } from '../../shared';
 import type { WorkerPageProps } from '../shared/workerQueries';
-import { formatCron } from './presentation';
+import { formatCron, formatTimeUntilRun } from './presentation';
 import { workerSchedulesQuery } from './queries';
 import { scheduleDetailPage } from './ScheduleDetail';
 import { scheduleFormPage } from './ScheduleForm';
@@ -17,11 +17,10 @@ const t = getTranslator('workerSchedules');
 
 function formatNextRun(cron: string, currentTime: number): string {
   const schedule = parseCron(cron);
-  return schedule
-    ? t('nextRun', {
-        time: formatRelativeTime(getNextRunTimes(schedule, currentTime, 1)[0], currentTime),
-      })
-    : t('sentences.unknown');
+  const [runTime] = schedule ? getNextRunTimes(schedule, currentTime, 1) : [];
+  return runTime === undefined
+    ? t('sentences.unknown')
+    : t('nextRun', { time: formatTimeUntilRun(runTime, currentTime) });
 }
 
 function ScheduleList({ scope, workerName }: WorkerPageProps): ReactElement {

@@ -30,12 +30,12 @@ export const scheduleFormSchema = z
   })
   .refine(
     ({ frequency, expression }) => frequency !== 'custom' || normalizeCron(expression) !== null,
-    { path: ['expression'], message: t('form.invalidExpression') },
+    { path: ['expression'], error: t('form.invalidExpression') },
   )
   .refine(
     ({ frequency, dayPreset, weekdays }) =>
       frequency !== 'days' || dayPreset !== 'chosen' || weekdays.length > 0,
-    { path: ['weekdays'], message: t('form.chooseDays') },
+    { path: ['weekdays'], error: t('form.chooseDays') },
   );
 
 export type ScheduleFormValues = z.infer<typeof scheduleFormSchema>;

@@ -4,7 +4,7 @@ import type { Option } from '../../../components';
 import type { FieldValue } from '../../../core/change/fieldChanges';
 import { parseCron } from '../../../core/workers/cronSchedule';
 import { getTranslator } from '../../../i18n';
-import { formatList } from '../../../i18n/format';
+import { formatList, formatRelativeTime } from '../../../i18n/format';
 import { formatTwoDigits } from '../shared/TimeFields';
 import { getDayPreset } from './formValues';
 
@@ -62,6 +62,11 @@ export function formatCron(cron: string): string {
         : t(`sentences.${dayPreset}`, { time });
     }
   }
+}
+
+/** Rounds up to one minute, because a future run must not read "just now". */
+export function formatTimeUntilRun(runTime: number, currentTime: number): string {
+  return formatRelativeTime(Math.max(runTime, currentTime + 60_000), currentTime);
 }
 
 export function describeCron(cron: string): FieldValue[] {

@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Banner, Button, ListScreen, type ListScreenProps } from '../../../components';
-import { QueryFallback, ScopedChangeButton, StatusBanners } from '../../../containers';
+import {
+  MissingPermissionNotice,
+  QueryFallback,
+  ScopedChangeButton,
+  StatusBanners,
+} from '../../../containers';
 import type { ProviderScope } from '../../../core/scope/providerScope';
 import { useRefresh } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
@@ -75,6 +80,14 @@ export function PagedList<Item>({
   return (
     <ListScreen
       {...getPagingProps(query)}
+      trailer={
+        <>
+          <NextPageStatus query={query} />
+          {mainAction && (
+            <MissingPermissionNotice scope={scope} permission={mainAction.permission} />
+          )}
+        </>
+      }
       items={data ?? []}
       renderRow={renderRow}
       onRefresh={refresh}

@@ -45,7 +45,8 @@ function WorkerDetail({ scope, workerName }: WorkerPageProps): ReactElement {
   const worker = query.data;
   const addresses = getWorkerAddresses(worker);
   const dependents = getWorkerDependents(worker);
-  const referenceNames = [...new Set([...addresses, ...dependents].map(({ name }) => name))];
+  const hostnames = (worker.references?.domains ?? []).map(({ hostname }) => hostname);
+  const referenceNames = [...new Set([...hostnames, ...dependents.map(({ name }) => name)])];
 
   return (
     <DetailPage

@@ -38,9 +38,9 @@ export const d1Databases = {
     question: 'How far back?',
     modes: {
       time: 'To a date and time',
-      timeHint: 'The last minute before things went wrong',
+      timeHint: 'Just before things went wrong',
       bookmark: 'To a bookmark',
-      bookmarkHint: 'A state you copied, or the undo of a restore',
+      bookmarkHint: 'An exact state that you copied',
     },
     day: 'Day',
     dayHint: 'In your time zone. Workers Free keeps 7 days.',

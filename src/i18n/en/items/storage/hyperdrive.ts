@@ -44,7 +44,7 @@ export const hyperdrive = {
   editSettings: 'Change settings',
   editOrigin: 'Change database or password',
   form: {
-    settingsTitle: 'Hyperdrive settings',
+    settingsTitle: 'Settings',
     originTitle: 'Database login',
     cachingQuestion: 'Should reads be cached?',
     cachingHint: 'Faster, but results can be slightly old',

@@ -29,7 +29,7 @@ export const queues = {
         'Nothing reads this queue, so its messages wait until they expire. Add a consumer with Wrangler.',
     },
   },
-  backlog: { count: 'Messages waiting', size: 'Backlog size', oldest: 'Oldest from {{time}}' },
+  backlog: { count: 'Messages waiting', oldest: 'Oldest: {{time}}' },
   sections: { producers: 'Messages come from', consumers: 'Messages go to' },
   endpoints: { worker: 'Worker', r2_bucket: 'R2 bucket events', http_pull: 'HTTP pull client' },
   batchSize: 'Batches of {{batchSize}}',

@@ -58,14 +58,14 @@ export const r2Buckets = {
     confirm: 'Make public',
     title: 'Make {{name}} public?',
     message:
-      'Anyone on the internet can download every file in it from {{domain}}, including files added later.',
+      'Anyone on the internet can download every file in it without signing in, including files added later.',
     done: 'Bucket is public',
   },
   disable: {
     action: 'Turn off r2.dev address',
     confirm: 'Turn off',
     title: 'Turn off the r2.dev address of {{name}}?',
-    message: 'Links to {{domain}} stop working.',
+    message: 'Every link that uses this address stops working.',
     warning: 'Its files stay public on {{domains}}.',
     done: 'r2.dev address turned off',
   },
