@@ -7,6 +7,7 @@ const executablePath =
 
 export default defineConfig({
   globalSetup: './e2e/support/buildPreview.ts',
+  globalTeardown: './e2e/support/writeScreenshotIndex.ts',
   outputDir: 'build/test-results',
   fullyParallel: true,
   workers: 2,
@@ -21,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 900_000 },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
 });
