@@ -4,4 +4,6 @@ export const COVERAGE_EXEMPTIONS: Record<string, string> = {
     'The app updates with PATCH, because PUT resets the fields that its body omits.',
   'GET /zones/{zone_id}/pagerules/{pagerule_id}':
     'Each write reads the whole list, because a priority is relative to the other rules.',
+  'POST /accounts/{account_id}/d1/database/{database_id}/query':
+    'The app offers no SQL console, because a raw query is not a guided form.',
 };

@@ -63,6 +63,12 @@ export const SCHEMA_DEFECTS: SchemaDefect[] = [
     pointers: [`${AUDIT_PARAMETERS}/46/schema`, `${AUDIT_PARAMETERS}/47/schema`],
     overrides: { format: undefined, anyOf: [{ format: 'date' }, { format: 'date-time' }] },
   },
+  {
+    reason: "A Pages project's deployments are nullable in only one branch of their `allOf`.",
+    directions: ['response'],
+    pointers: ['#/components/schemas/pages_deployment'],
+    overrides: { nullable: true },
+  },
 ];
 
 /** Any endpoint can answer with this. An error schema that rejects it is not applied. */
