@@ -15,7 +15,6 @@ body {
   margin: 0;
   overflow: hidden;
   background: #dad7cf;
-  font-variant-ligatures: none;
 }
 
 input:focus,
@@ -42,6 +41,7 @@ body > div:not(#root) {
 .device *,
 body > div:not(#root) * {
   scrollbar-width: none;
+  font-variant-ligatures: none !important;
 }
 
 body > div:not(#root) {

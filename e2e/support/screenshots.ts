@@ -5,6 +5,7 @@ import { expect, test, type AppDriver } from './fixtures';
 
 export const SCREENSHOT_DIRECTORY = 'build/screenshots';
 
+const MIN_TOUCH_TARGET_SIZE = 44;
 const SIZES = {
   phone: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
@@ -42,6 +43,24 @@ async function findSeriousViolations(page: Page) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`),
+    );
+}
+
+/** The header's back button is left out: on a phone, the system draws it. */
+function findSmallTouchTargets(page: Page) {
+  const selector =
+    ':is(input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox]):not([aria-label$=back])';
+  return page
+    .locator(selector)
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter(
+            ({ offsetWidth, offsetHeight }) =>
+              offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < minSize,
+          )
+          .map(control => control.ariaLabel ?? control.textContent),
+      MIN_TOUCH_TARGET_SIZE,
     );
 }
 
@@ -90,6 +109,7 @@ export function defineScreenshots(
           });
           if (sizeName === 'phone' && colorScheme === 'light') {
             expect.soft(await findSeriousViolations(page)).toEqual([]);
+            expect.soft(await findSmallTouchTargets(page)).toEqual([]);
           }
         }
       });

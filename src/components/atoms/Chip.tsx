@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
     minHeight: sizes.chip,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm + spacing.xxs,
     borderRadius: radius.pill,
     borderWidth: sizes.border,
     borderColor: colors.border,

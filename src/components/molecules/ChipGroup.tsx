@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Chip } from '../atoms/Chip';
 import type { Option, OptionValue } from './option';
 
@@ -52,7 +52,7 @@ export function ChipGroup<Value extends OptionValue>({
 
 // The negative vertical margins offset the part of each touch target that is outside its chip.
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', columnGap: spacing.xs + spacing.xxs },
+  chips: { flexDirection: 'row', columnGap: spacing.xs + sizes.border },
   wrap: { flexWrap: 'wrap', marginVertical: -spacing.xs },
   scroll: { paddingHorizontal: spacing.screen },
   scrollView: {

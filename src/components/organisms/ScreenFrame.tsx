@@ -52,7 +52,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const sidePadding = useScreenPadding();
   const { bottomOffset } = usePane();
-  const paddingBottom = Math.max(insets.bottom, spacing.md);
+  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.md);
   return (
     <View style={[styles.frame, hasTopInset && { paddingTop: Math.max(insets.top, spacing.sm) }]}>
       {children}

@@ -6,12 +6,11 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getTranslator } from '../../i18n';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Text } from '../atoms/Text';
-import { useWindowLayout } from './layout';
+import { useWindowInsets, useWindowLayout } from './layout';
 
 const t = getTranslator('common');
 
@@ -34,7 +33,7 @@ export function SheetPanel({
   children,
 }: PropsWithChildren<SheetPanelProps>): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const { isTwoPane: isCentered } = useWindowLayout();
   const dragGesture = usePanGesture({
     runOnJS: true,
@@ -44,8 +43,7 @@ export function SheetPanel({
       }
     },
   });
-  // Inside a pane above the tab bar `insets.bottom` is 0, but a sheet reaches the window's edge.
-  const paddingBottom = Math.max(insets.bottom, spacing.xxl);
+  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.screen);
   return (
     <GestureHandlerRootView>
       <Pressable

@@ -16,6 +16,13 @@ interface Pane {
 }
 
 const PaneContext = createContext<Pane | null>(null);
+const WindowInsetsContext = createContext<EdgeInsets | null>(null);
+
+/** Unlike `useSafeAreaInsets`, it ignores the overrides of the surrounding panes. */
+export function useWindowInsets(): EdgeInsets {
+  const insets = useSafeAreaInsets();
+  return use(WindowInsetsContext) ?? insets;
+}
 
 /** `isShort` is a phone in landscape. */
 export function useWindowLayout(): { isTwoPane: boolean; hasRail: boolean; isShort: boolean } {
@@ -62,7 +69,9 @@ export function PaneProvider({
   const paneInsets = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
   return (
     <PaneContext value={pane}>
-      <SafeAreaInsetsContext value={paneInsets}>{children}</SafeAreaInsetsContext>
+      <WindowInsetsContext value={useWindowInsets()}>
+        <SafeAreaInsetsContext value={paneInsets}>{children}</SafeAreaInsetsContext>
+      </WindowInsetsContext>
     </PaneContext>
   );
 }
