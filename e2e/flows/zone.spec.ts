@@ -50,4 +50,5 @@ test('a rotation keeps the DNS search, and puts health beside the tabs', async (
 
   await expect(app.getControl('button', /^Health, /)).toHaveText('');
   await expect(app.getControl('searchbox', 'Search 24 records')).toHaveValue('mail');
+  await expect(app.getControl('button', /^TXT example\.com/)).toBeInViewport();
 });

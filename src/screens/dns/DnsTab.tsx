@@ -11,6 +11,7 @@ import {
   NoMatchState,
   SearchField,
   usePane,
+  useWindowLayout,
 } from '../../components';
 import { MissingPermissionNotice, QueryFallback, StatusBanners } from '../../containers';
 import { createRecordList, filterRecordList, listRecordTypes } from '../../core/dns/recordList';
@@ -28,10 +29,12 @@ const t = getTranslator('dns');
 const tCommon = getTranslator('common');
 
 const ALL_TYPES = 'all';
+const MIN_SEARCH_WIDTH = 210;
 
 export function DnsTab({ zone, scope }: ZoneTabProps): ReactElement {
   const navigation = useAppNavigation();
   const { isWide } = usePane();
+  const { isShort } = useWindowLayout();
   const hasPageTitle = use(PageTitleContext);
   const query = useProviderQuery(dnsRecordsQuery, scope);
   const refresh = useRefresh(scope, [query]);
@@ -92,7 +95,7 @@ export function DnsTab({ zone, scope }: ZoneTabProps): ReactElement {
         onChange={setSelectedType}
       />
     );
-    return isWide ? (
+    return isWide || isShort ? (
       <HStack gap="none">
         <View style={styles.searchColumn}>{searchField}</View>
         <View style={styles.chipColumn}>{typeChips}</View>
@@ -133,7 +136,7 @@ export function DnsTab({ zone, scope }: ZoneTabProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  searchColumn: { flex: 1 },
+  searchColumn: { flex: 1, minWidth: MIN_SEARCH_WIDTH },
   // The padding contains the margins by which a scrolling `ChipGroup` extends past its parent.
-  chipColumn: { maxWidth: '66%', paddingHorizontal: spacing.screen },
+  chipColumn: { flexShrink: 1, paddingHorizontal: spacing.screen },
 });

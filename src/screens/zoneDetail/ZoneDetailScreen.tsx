@@ -20,16 +20,19 @@ import type { ZoneTabProps } from './zoneTabProps';
 
 type RenderTabs = (props: ZoneTabProps) => ReactNode;
 
-/** Beside the Zones List there is nothing to go back to, so a large title replaces the header. */
+/**
+ * Beside the Zones List there is nothing to go back to, so a title with the main action replaces
+ * the header. In a short window that saves the height of a footer.
+ */
 function useHasPageTitle(): boolean {
   const navigation = useAppNavigation();
   const routeKey = useRoute().key;
   const { isWide } = usePane();
-  const { isShort } = useWindowLayout();
+  const { isShort, isTwoPane } = useWindowLayout();
   const followsZoneList = useNavigationState(
     ({ routes }) => routes[0]?.name === 'ZoneList' && routes[1]?.key === routeKey,
   );
-  const hasPageTitle = followsZoneList && isWide && !isShort;
+  const hasPageTitle = followsZoneList && isTwoPane && (isWide || isShort);
   useLayoutEffect(() => {
     navigation.setOptions({ headerShown: !hasPageTitle });
   }, [hasPageTitle, navigation]);

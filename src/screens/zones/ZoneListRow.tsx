@@ -23,7 +23,7 @@ export function ZoneListRow({ zone, isVisible, ...rowProps }: ZoneListRowProps):
       subtitle={formatZonePlan(zone)}
       badge={hourlyRequests && <Sparkline hourlyRequests={hourlyRequests} />}
       status={getZoneStatus(zone)}
-      maxLineCount={2}
+      maxLineCount={3}
       hasChevron={false}
     />
   );
