@@ -1,3 +1,5 @@
+import { ZONE_IDS } from '../../dev/server/fixtureIds';
+import { getZoneSetting } from '../../dev/server/state/zoneSettings';
 import { defineScreenshots } from '../support/screenshots';
 
 async function openUnderAttackMode(app) {
@@ -19,6 +21,13 @@ async function turnOnUnderAttackMode(app) {
   await app.getText('Under Attack mode is on').waitFor();
 }
 
+async function openAttackedZone(app) {
+  getZoneSetting(app.provider.state, ZONE_IDS.exampleCom, 'security_level').value = 'under_attack';
+  await app.launch();
+  await app.openZone('example.com', 'Cache');
+  await app.getText('Under Attack mode is on').waitFor();
+}
+
 async function openEvents(app) {
   await app.launch();
   await app.openProduct('Security events');
@@ -35,21 +44,18 @@ defineScreenshots('security', {
   'attack-off': openUnderAttackMode,
   'attack-confirm': openTurnOnDialog,
   'attack-on': turnOnUnderAttackMode,
+  'attack-zone': openAttackedZone,
   async 'attack-dashboard'(app) {
     await turnOnUnderAttackMode(app);
-    await app.press('Dashboard', 'tab');
+    await app.relaunch();
     await app.getText('Under Attack mode is on for example.com').waitFor();
   },
-  async 'attack-zone'(app) {
-    await turnOnUnderAttackMode(app);
-    await app.openZone('example.com', 'Cache');
-    await app.getText('Turn off').waitFor();
-  },
   'events-list': openEvents,
-  async 'events-rows'(app) {
+  async 'events-rule'(app) {
     await openEvents(app);
     await app.press('Countries', 'tab');
-    await app.page.getByText('Logged', { exact: true }).first().scrollIntoViewIfNeeded();
+    await app.press(/^Block or challenge this country, Netherlands/);
+    await app.getText('Which requests?').waitFor();
   },
   async 'events-detail'(app) {
     await openEvents(app);

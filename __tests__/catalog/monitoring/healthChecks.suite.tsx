@@ -37,7 +37,7 @@ export function describeHealthChecks(provider) {
   describe('health-checks', () => {
     test('explains why a server is down', async () => {
       await renderItem();
-      await screen.findByText('4 checks · 1 down');
+      await screen.findByText('1 of 4 down');
 
       await press(/booking-api/);
 

@@ -11,6 +11,7 @@ import { getWriteRequests } from '../../support/fakeProvider';
 import { press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
 import { createSession } from '../../support/testStore';
+import { saveRule } from '../rules/screenActions';
 
 export function describeSecurityEvents(provider) {
   const getEvents = () => securityEvents.get(provider.state, ZONE_IDS.exampleCom);
@@ -54,6 +55,30 @@ export function describeSecurityEvents(provider) {
           },
         },
       ]);
+    });
+
+    test.each([
+      ['Networks', 'Block or challenge this network, AS64501, 1 event', '(ip.src.asnum eq 64501)'],
+      [
+        'Countries',
+        'Block or challenge this country, Netherlands, 1 event',
+        '(ip.src.country eq "NL")',
+      ],
+      [
+        'Paths',
+        'Block or challenge this path, /a"b, 1 event',
+        '(http.request.uri.path eq "/a\\"b")',
+      ],
+    ])('prefills a firewall rule from the top %s', async (tabLabel, rowLabel, expression) => {
+      replaceEvents({ clientAsn: '64501', clientCountryName: 'NL', clientRequestPath: '/a"b' });
+      await renderItem();
+      await press(tabLabel, 'tab');
+
+      await press(rowLabel);
+      await press('Next');
+      await saveRule(provider);
+
+      expect(getWriteRequests(provider)).toMatchObject([{ method: 'POST', body: { expression } }]);
     });
 
     test('shows an event with null fields and an unknown source', async () => {

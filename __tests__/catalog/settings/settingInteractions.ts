@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findUndoHandler } from '../../../src/catalog/registry';
+import { buildUndoChange } from '../../../src/screens/activity/undoChange';
 import { executeChange } from '../../../src/store/changes/executeChange';
 import { press } from '../../support/interactions';
 import type { Session } from '../../support/testStore';
@@ -10,10 +10,9 @@ export async function saveSettings() {
   await screen.findByText('Settings saved');
 }
 
-export function undoLatestChange({ store, scope, getActivityEntries }: Session) {
-  const { kind, payload } = JSON.parse(JSON.stringify(getActivityEntries()[0].undo));
-  const request = findUndoHandler(kind).createRequest(payload, scope);
-  return store.dispatch(executeChange({ ...request, scope, summary: 'Undo' }));
+export function undoLatestChange({ store, getActivityEntries }: Session) {
+  const storedEntry = JSON.parse(JSON.stringify(getActivityEntries()[0]));
+  return store.dispatch(executeChange(buildUndoChange(storedEntry)));
 }
 
 /** Sends the changes that the form of `group` would send for one edit, without rendering it. */

@@ -56,6 +56,15 @@ export function describeUnderAttackMode(provider) {
       expect(getWriteRequests(provider)).toEqual(['medium', 'under_attack'].map(createLevelPatch));
     });
 
+    test('refuses an undo after the level has changed elsewhere', async () => {
+      const session = await renderItem();
+      await switchMode('on');
+      getLevel().value = 'high';
+
+      expect(await undoLatestChange(session)).toMatchObject({ error: { kind: 'conflict' } });
+      expect(getLevel().value).toBe('high');
+    });
+
     test('keeps a level that was set elsewhere since the screen loaded', async () => {
       getLevel().value = 'under_attack';
       await renderItem();

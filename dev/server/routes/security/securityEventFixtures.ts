@@ -36,7 +36,7 @@ const SCENARIOS = [
 const SCENARIO_CYCLE = SCENARIOS.flatMap(scenario =>
   Array.from({ length: scenario.percentage }, (_, index) => ({
     ...scenario,
-    sortKey: deriveId(scenario.request, index),
+    sortKey: deriveId(index, scenario.request),
   })),
 ).sort((left, right) => left.sortKey.localeCompare(right.sortKey));
 

@@ -14,6 +14,7 @@ import {
 import { getTranslator } from '../../../i18n';
 import { definePage, ResourceDetail, useOpenPage } from '../../shared';
 import { ConfirmationRow } from '../../shared/ConfirmationRow';
+import { DeleteResourceRow } from '../../shared/DeleteResourceRow';
 import { buildDeleteConfirmation, buildSuspensionConfirmation } from './changes';
 import { toFormValues } from './formValues';
 import { healthCheckFormPage } from './HealthCheckForm';
@@ -88,10 +89,7 @@ function HealthCheckDetail({
             </Section>
             <ChangeSection>
               <ConfirmationRow confirmation={buildSuspensionConfirmation(scope, check)} />
-              <ConfirmationRow
-                confirmation={buildDeleteConfirmation(scope, check)}
-                onSuccess={() => navigation.goBack()}
-              />
+              <DeleteResourceRow {...buildDeleteConfirmation(scope, check)} />
             </ChangeSection>
           </>
         );

@@ -14,6 +14,7 @@ import { useZone } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
 import { defineFormPage } from '../../shared';
+import { AddressAndNameFields } from '../../shared/AddressAndNameFields';
 import { buildCreateChange, buildUpdateChange } from './changes';
 import {
   checkFormSchema,
@@ -24,7 +25,6 @@ import {
 import { describeCheck, REGION_OPTIONS } from './presentation';
 
 const t = getTranslator('healthChecks');
-const tCommon = getTranslator('common');
 
 const INTERVALS = [60, 300, 900];
 const BUSINESS_INTERVALS = [15, ...INTERVALS];
@@ -45,30 +45,13 @@ const FIELD_NAMES_BY_POINTER: Partial<Record<string, keyof CheckFormValues>> = {
 const serverStep: FormStep<CheckFormValues> = {
   question: t('form.serverQuestion'),
   fieldNames: ['address', 'name', 'description'],
-  render: ({ control }) => (
-    <>
-      <FormTextField
-        control={control}
-        name="address"
-        variant="code"
-        keyboardType="url"
-        label={t('fields.address')}
-        hint={t('form.addressHint')}
-      />
-      <FormTextField
-        control={control}
-        name="name"
-        label={tCommon('name')}
-        hint={t('form.nameHint')}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        variant="prose"
-        label={t('fields.description')}
-        placeholder={tCommon('optional')}
-      />
-    </>
+  render: () => (
+    <AddressAndNameFields
+      addressLabel={t('fields.address')}
+      addressHint={t('form.addressHint')}
+      nameHint={t('form.nameHint')}
+      descriptionLabel={t('fields.description')}
+    />
   ),
 };
 

@@ -22,10 +22,9 @@ const SORT_ORDERS: SortOrder<HealthCheck>[] = [
 
 function summarizeChecks(checks: readonly HealthCheck[]): string {
   const downCount = checks.filter(check => check.status === 'unhealthy' && !check.suspended).length;
-  return joinDetails(
-    t('summary', { count: checks.length }),
-    downCount > 0 && t('downSummary', { count: downCount }),
-  );
+  return downCount > 0
+    ? t('downSummary', { downCount, totalCount: checks.length })
+    : t('summary', { count: checks.length });
 }
 
 export function HealthCheckList({ scope }: { scope: ZoneScope }): ReactElement {
@@ -43,7 +42,7 @@ export function HealthCheckList({ scope }: { scope: ZoneScope }): ReactElement {
       renderRow={check => (
         <ListRow
           title={check.name}
-          subtitle={joinDetails(check.address, check.type)}
+          subtitle={check.address}
           status={describeStatus(check)}
           maxLineCount={2}
           onPress={() => openPage(healthCheckDetailPage, { scope, checkId: check.id })}

@@ -22,7 +22,7 @@ export function SpeedTestRow({
 }: SpeedTestRowProps): ReactElement {
   const test = usePolledTest(scope, url, listedTest);
   return DEVICES.every(device => getScore(test?.[device]) !== undefined) ? (
-    <ListRow {...rowProps} trailing={<ScoreGauges test={test} size="small" />} />
+    <ListRow {...rowProps} badge={<ScoreGauges test={test} size="small" />} />
   ) : (
     <ListRow {...rowProps} status={describeTest(test)} />
   );

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
-import { RowGroup, SwitchRow, type Option, type OptionValue } from '../../../components';
+import {
+  RowGroup,
+  SwitchRow,
+  Text,
+  VStack,
+  type Option,
+  type OptionValue,
+} from '../../../components';
 import { FormOptionCards, FormSelect } from '../../../containers';
 import { getTranslator } from '../../../i18n';
 import type { ZoneSetting } from '../../../services/provider/zoneSettings';
@@ -60,14 +67,20 @@ export function SettingField({
   if (setting.options === undefined) {
     return <SettingSwitch {...props} />;
   }
-  const Choice = isCompact ? FormSelect : FormOptionCards;
+  const hint = initialState.editable === false ? t('planLocked') : setting.description;
+  const choiceProps = { control, name: setting.id, options: getOptions(setting, initialState) };
+  if (isCompact) {
+    return <FormSelect {...choiceProps} label={setting.label} hint={hint} />;
+  }
   return (
-    <Choice
-      control={control}
-      name={setting.id}
-      label={setting.label}
-      hint={initialState.editable === false ? t('planLocked') : setting.description}
-      options={getOptions(setting, initialState)}
-    />
+    <VStack gap="sm">
+      <VStack gap="none">
+        <Text isStrong>{setting.label}</Text>
+        <Text variant="secondary" color="textMuted">
+          {hint}
+        </Text>
+      </VStack>
+      <FormOptionCards {...choiceProps} />
+    </VStack>
   );
 }

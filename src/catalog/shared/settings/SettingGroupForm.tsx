@@ -82,7 +82,7 @@ function SettingGroupForm({
 
   return (
     <GuidedForm
-      title={group.title}
+      title={t('formTitle')}
       scope={scope}
       permission={group.editPermission}
       isEdit

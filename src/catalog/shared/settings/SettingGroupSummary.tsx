@@ -102,7 +102,7 @@ function combineQueries(queries: SettingGroupSummaryProps['queries']): QueryResu
   const results = Object.values(queries);
   const loadedResults = results.filter(({ data }) => data !== undefined);
   const states = Object.entries(queries).flatMap(([id, { data }]) => (data ? { ...data, id } : []));
-  const hasData = states.length > 0;
+  const hasData = states.length > 0 || results.length === 0;
   const isFetching = results.some(result => result.isFetching);
   const failedResult = (hasData || isFetching ? loadedResults : results).find(({ error }) => error);
   return {
@@ -142,7 +142,7 @@ export function SettingGroupSummary({
       getMainAction={initialStates => ({
         label: t('edit'),
         permission: group.editPermission,
-        isDisabled: query.isPartial,
+        isDisabled: query.isPartial || initialStates.length === 0,
         onPress: () => openPage(formPage, { scope, initialStates }),
       })}
     >

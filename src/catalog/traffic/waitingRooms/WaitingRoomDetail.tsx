@@ -4,15 +4,11 @@ import type { ReactElement } from 'react';
 import { ResourceHeading, RowGroup, Section, ValueRow } from '../../../components';
 import { ChangeSection } from '../../../containers';
 import type { ZoneScope } from '../../../core/scope/providerScope';
-import {
-  useAppNavigation,
-  useCopyToClipboard,
-  useProviderQuery,
-  useScreenTitle,
-} from '../../../hooks';
+import { useCopyToClipboard, useProviderQuery, useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { definePage, ResourceDetail, useOpenPage } from '../../shared';
 import { ConfirmationRow } from '../../shared/ConfirmationRow';
+import { DeleteResourceRow } from '../../shared/DeleteResourceRow';
 import {
   buildDeleteConfirmation,
   buildQueueAllConfirmation,
@@ -27,7 +23,6 @@ import { waitingRoomFormPage } from './WaitingRoomForm';
 const t = getTranslator('waitingRooms');
 
 function WaitingRoomDetail({ scope, roomId }: { scope: ZoneScope; roomId: string }): ReactElement {
-  const navigation = useAppNavigation();
   const openPage = useOpenPage();
   const copyToClipboard = useCopyToClipboard();
   const queueQuery = useProviderQuery(queueStatusQuery, { ...scope, roomId });
@@ -76,10 +71,7 @@ function WaitingRoomDetail({ scope, roomId }: { scope: ZoneScope; roomId: string
                 <ConfirmationRow confirmation={buildQueueAllConfirmation(scope, room)} />
               )}
               <ConfirmationRow confirmation={buildSuspensionConfirmation(scope, room)} />
-              <ConfirmationRow
-                confirmation={buildDeleteConfirmation(scope, room)}
-                onSuccess={() => navigation.goBack()}
-              />
+              <DeleteResourceRow {...buildDeleteConfirmation(scope, room)} />
             </ChangeSection>
           </>
         );

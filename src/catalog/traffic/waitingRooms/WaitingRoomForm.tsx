@@ -8,6 +8,7 @@ import { getTranslator } from '../../../i18n';
 import { formatNumber } from '../../../i18n/format';
 import type { WaitingRoom } from '../../../services/provider/waitingRooms';
 import { defineFormPage } from '../../shared';
+import { AddressAndNameFields } from '../../shared/AddressAndNameFields';
 import { buildCreateChange, buildUpdateChange } from './changes';
 import {
   createNewRoomValues,
@@ -19,7 +20,6 @@ import {
 import { describeRoom } from './presentation';
 
 const t = getTranslator('waitingRooms');
-const tCommon = getTranslator('common');
 
 const FIELD_NAMES_BY_POINTER: Partial<Record<string, keyof RoomFormValues>> = {
   '/name': 'name',
@@ -33,30 +33,13 @@ const FIELD_NAMES_BY_POINTER: Partial<Record<string, keyof RoomFormValues>> = {
 const pageStep: FormStep<RoomFormValues> = {
   question: t('form.pageQuestion'),
   fieldNames: ['address', 'name', 'description'],
-  render: ({ control }) => (
-    <>
-      <FormTextField
-        control={control}
-        name="address"
-        variant="code"
-        keyboardType="url"
-        label={t('fields.address')}
-        hint={t('form.addressHint')}
-      />
-      <FormTextField
-        control={control}
-        name="name"
-        label={tCommon('name')}
-        hint={t('form.nameHint')}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        variant="prose"
-        label={t('fields.description')}
-        placeholder={tCommon('optional')}
-      />
-    </>
+  render: () => (
+    <AddressAndNameFields
+      addressLabel={t('fields.address')}
+      addressHint={t('form.addressHint')}
+      nameHint={t('form.nameHint')}
+      descriptionLabel={t('fields.description')}
+    />
   ),
 };
 

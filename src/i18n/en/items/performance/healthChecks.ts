@@ -5,7 +5,7 @@ export const healthChecks = {
     'server health checks, uptime monitor, is my server down, origin monitoring, ping, availability, outage',
   summary_one: '{{count}} check',
   summary_other: '{{count}} checks',
-  downSummary: '{{count}} down',
+  downSummary: '{{downCount}} of {{totalCount}} down',
   empty: {
     title: 'No health checks',
     message: 'Have Cloudflare contact your server regularly, and see here when it stops answering.',
@@ -61,7 +61,7 @@ export const healthChecks = {
   },
   alerts: { title: 'Get told when it’s down', subtitle: 'Set up a notification' },
   form: {
-    newTitle: 'New health check',
+    newTitle: 'New check',
     serverQuestion: 'Which server should be checked?',
     protocolQuestion: 'How should it be checked?',
     scheduleQuestion: 'How often?',

@@ -1,5 +1,6 @@
 export const settingGroups = {
   edit: 'Change settings',
+  formTitle: 'Edit settings',
   save: 'Save settings',
   saved: 'Settings saved',
   planLocked: 'Can’t be changed on this plan',

@@ -64,7 +64,7 @@ export const waitingRooms = {
     reject: 'Everyone is turned away',
   },
   form: {
-    newTitle: 'New waiting room',
+    newTitle: 'New room',
     pageQuestion: 'Which page needs a queue?',
     limitsQuestion: 'How many visitors can it take?',
     limitsHint:
