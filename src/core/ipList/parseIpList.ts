@@ -9,12 +9,12 @@ const MAX_COMMENT_LENGTH = 500;
 const MIN_PREFIX_LENGTHS = { 4: 8, 6: 12 };
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
-const COMMENT_LINE_PATTERN = /^(#|;|\/\/)/;
+const COMMENT_MARKER_PATTERN = /^(#|;|\/\/)/;
 const HEADER_LINE_PATTERN =
   /^"?(ips?|ip[ _]address(es)?|address(es)?|cidr)"?(:|[,;\t][a-z_ ,;\t"]*)?$/i;
 const LIST_MARKER_PATTERN = /^([-*•]|\d+[.)])\s+/;
 // Quotes and brackets are delimiters too, so that CSV cells and JSON arrays need no other syntax.
-const TOKEN_PATTERN = /[^\s,;"'`“”‘’[\]]+/g;
+const TOKEN_PATTERN = /#|[^\s#,;"'`“”‘’[\]]+/g;
 const ADDRESS_LIKE_PATTERN = /\d\.\d{1,4}\.\d|::|:[\da-f]{1,4}:[\da-f]{1,4}:/i;
 
 export interface IpListEntry {
@@ -39,30 +39,22 @@ export interface ParsedIpList {
   isTooLarge: boolean;
 }
 
-/** Splits `line` into its leading addresses, the text after them, and a `#` or `//` comment. */
-function splitLine(line: string): {
-  tokens: string[];
-  trailingText: string;
-  markedComment: string;
-} {
-  const marker = /#|\s\/\//.exec(line);
-  const content = line.slice(0, marker?.index);
-  const markedComment = marker ? line.slice(marker.index + marker[0].length).trim() : '';
+/** Splits `line` into its leading addresses and the text after them. */
+function splitLine(line: string): { tokens: string[]; trailingText: string } {
   const tokens: string[] = [];
   let endIndex = 0;
-  for (const match of content.matchAll(TOKEN_PATTERN)) {
+  for (const match of line.matchAll(TOKEN_PATTERN)) {
     if (!ADDRESS_LIKE_PATTERN.test(match[0])) {
-      const cell = content
+      const cell = line
         .slice(endIndex)
         .replace(/^["'”’]?[\s,;]*([-–—]\s)?/, '')
         .trim();
-      const trailingText = /^"(.*)"$/.exec(cell)?.[1]?.replace(/""/g, '"') ?? cell;
-      return { tokens, trailingText, markedComment };
+      return { tokens, trailingText: /^"(.*)"$/.exec(cell)?.[1]?.replace(/""/g, '"') ?? cell };
     }
     tokens.push(match[0]);
     endIndex = match.index + match[0].length;
   }
-  return { tokens, trailingText: '', markedComment };
+  return { tokens, trailingText: '' };
 }
 
 function parseToken(
@@ -90,19 +82,19 @@ function parseLine(
   result: ParsedIpList,
   seenIps: Set<string>,
 ): void {
-  if (COMMENT_LINE_PATTERN.test(line) || HEADER_LINE_PATTERN.test(line)) {
+  if (COMMENT_MARKER_PATTERN.test(line) || HEADER_LINE_PATTERN.test(line)) {
     result.warnings.push({ lineNumber, code: 'lineSkipped', text: line });
     return;
   }
-  const { tokens, trailingText, markedComment } = splitLine(line.replace(LIST_MARKER_PATTERN, ''));
-  const comment = `${trailingText} ${markedComment}`.trim();
+  const { tokens, trailingText } = splitLine(line.replace(LIST_MARKER_PATTERN, ''));
+  const comment = trailingText.replace(COMMENT_MARKER_PATTERN, '').trim();
   if (tokens.length === 0 && comment !== '') {
     result.errors.push({ lineNumber, code: 'invalidAddress', text: line });
-  } else if (ADDRESS_LIKE_PATTERN.test(trailingText)) {
+  } else if (!COMMENT_MARKER_PATTERN.test(trailingText) && ADDRESS_LIKE_PATTERN.test(comment)) {
     result.errors.push({ lineNumber, code: 'addressInComment', text: line });
   } else if (comment.length > MAX_COMMENT_LENGTH) {
     result.errors.push({ lineNumber, code: 'commentTooLong', text: comment });
-  } else if (trailingText.startsWith('/')) {
+  } else if (/^\/\s*\d/.test(trailingText)) {
     // A prefix length after a space would otherwise become the comment of a single address.
     result.errors.push({ lineNumber, code: 'invalidAddress', text: line });
   }

@@ -155,10 +155,15 @@ function describeNode(node: ExpressionNode, maxValueCount: number): ConditionDes
   return { ...operand, text: t('sentence.not', { condition: `(${operand.text})` }) };
 }
 
-/** Words `sources`, all of which must match, as one clause. It must not be empty. */
+// Gateway refers to a list by its UUID, and the parser accepts no hyphen in a list name.
+function parseCondition(source: string): ExpressionNode | null {
+  return parseExpression(source.replace(/ in \$[\da-f-]{36}/gi, ' in $list'));
+}
+
+/** Describes `sources`, all of which must match, in one clause. `sources` must not be empty. */
 export function describeConditions(
   sources: readonly string[],
   maxValueCount = Infinity,
 ): ConditionDescription {
-  return describeOperands(sources.map(parseExpression), 'and', maxValueCount);
+  return describeOperands(sources.map(parseCondition), 'and', maxValueCount);
 }

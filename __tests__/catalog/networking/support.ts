@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { ACCOUNT_IDS } from '../../../dev/server/fixtureIds';
+import { executeChange } from '../../../src/store/changes/executeChange';
+import { fill, press } from '../../support/interactions';
+import { createSession } from '../../support/testStore';
+
+export const ACCOUNT_PATH = `/accounts/${ACCOUNT_IDS.studio}`;
+
+/** Returns the fake provider's own object, so that a test can change it remotely. */
+export function findFixture(provider, collection, name: string) {
+  return collection.get(provider.state, ACCOUNT_IDS.studio).find(fixture => fixture.name === name);
+}
+
+export async function submitForm(submitLabel: string) {
+  await press('Review');
+  await screen.findByRole('heading', { name: /^Review/ });
+  await press(submitLabel);
+}
+
+export async function confirmAction(label: string, expectedTitle: string, typedName?: string) {
+  await press(label);
+  await screen.findByText(expectedTitle);
+  if (typedName !== undefined) {
+    await fill(`Type ${typedName} to confirm`, typedName);
+  }
+  await press(label);
+}
+
+/** Sends the change that `buildChange` returns for the account's scope, without rendering. */
+export async function sendChange(provider, permission: string, buildChange) {
+  const session = await createSession(provider);
+  const { connectionId, accountId } = session.scope;
+  const scope = { connectionId, accountId };
+  session.services.clock.setSleepMode('immediate');
+  const change = { scope, permission, ...buildChange(scope, session.services) };
+  const outcome = await session.store.dispatch(executeChange(change));
+  const [entry] = session.getActivityEntries();
+  const undoChange = handler =>
+    session.store.dispatch(
+      executeChange({
+        scope,
+        summary: 'Undo',
+        ...handler.createRequest(entry.undo.payload, scope),
+      }),
+    );
+  return { outcome, entry, undoChange };
+}
+
+/** Stands in for a form's `mergeRemoteValues`. */
+export function applyEdits(edits: object) {
+  return remoteValues => ({ ...remoteValues, ...edits });
+}

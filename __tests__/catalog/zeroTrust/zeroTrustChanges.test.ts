@@ -1,0 +1,247 @@
+import {
+  accessApplications,
+  accessPolicies,
+  POLICY_IDS,
+  serviceTokens,
+} from '../../../dev/server/routes/zeroTrust/accessFixtures';
+import { gatewayRules } from '../../../dev/server/routes/zeroTrust/gatewayRuleFixtures';
+import * as applicationChanges from '../../../src/catalog/zeroTrust/accessApplications/changes';
+import { accessApplicationsQuery } from '../../../src/catalog/zeroTrust/accessApplications/queries';
+import * as policyChanges from '../../../src/catalog/zeroTrust/accessPolicies/changes';
+import {
+  policyFormSchema,
+  toFormValues,
+} from '../../../src/catalog/zeroTrust/accessPolicies/formValues';
+import * as ruleChanges from '../../../src/catalog/zeroTrust/gatewayRules/changes';
+import { describeConditions } from '../../../src/catalog/zeroTrust/gatewayRules/describeCondition';
+import { gatewayRulesQuery } from '../../../src/catalog/zeroTrust/gatewayRules/queries';
+import * as tokenChanges from '../../../src/catalog/zeroTrust/serviceTokens/changes';
+import { getWriteRequests, setUpFakeProvider } from '../../support/fakeProvider';
+import { createSession } from '../../support/testStore';
+import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from '../networking/support';
+
+const provider = setUpFakeProvider();
+
+test('keeps SCIM credentials and header values out of the store', async () => {
+  findFixture(provider, accessApplications, 'Team wiki').scim_config = {
+    idp_uid: 'identity-provider',
+    remote_uri: 'https://wiki.example.com/scim',
+    authentication: { scheme: 'oauthbearertoken', token: 'confidential-value' },
+  };
+  findFixture(provider, gatewayRules, 'Partner tools').rule_settings = {
+    add_headers: { Authorization: ['confidential-value'] },
+  };
+  const { store, scope } = await createSession(provider);
+
+  await store.dispatch(accessApplicationsQuery.refetch(scope));
+  await store.dispatch(gatewayRulesQuery.refetch(scope));
+
+  const serializedState = JSON.stringify(store.getState());
+  expect(serializedState).toMatch(/Team wiki.*Partner tools/);
+  expect(serializedState).not.toContain('confidential-value');
+});
+
+describe('policies', () => {
+  const getPolicy = () => findFixture(provider, accessPolicies, 'Staff');
+  const blockStaff = () =>
+    sendChange(provider, 'accessPolicies.edit', scope =>
+      policyChanges.buildUpdateChange(scope, getPolicy(), applyEdits({ decision: 'deny' })),
+    );
+
+  test('undo restores an edited policy', async () => {
+    const { undoChange } = await blockStaff();
+
+    await undoChange(policyChanges.policyUpdateUndo);
+
+    const [edit, undo] = getWriteRequests(provider);
+    expect(undo).toEqual({ ...edit, body: { ...edit.body, decision: 'allow' } });
+  });
+
+  test('undo refuses after a remote change', async () => {
+    const { undoChange } = await blockStaff();
+    getPolicy().exclude = [];
+
+    expect((await undoChange(policyChanges.policyUpdateUndo)).error.kind).toBe('conflict');
+  });
+
+  test.each([
+    ['no include rule', { include: [] }, 'include.identities'],
+    ['an email without a sign-in', { decision: 'bypass' }, 'include.identities'],
+    [
+      'two required countries',
+      { require: ['DE', 'FR'].map(code => ({ geo: { country_code: code } })) },
+      'require.countryCodes',
+    ],
+  ])('rejects %s', (_description, overrides, expectedPath) => {
+    const { error } = policyFormSchema.safeParse(toFormValues({ ...getPolicy(), ...overrides }));
+
+    expect(error.issues[0].path.join('.')).toBe(expectedPath);
+  });
+});
+
+describe('applications', () => {
+  const getApplication = () => findFixture(provider, accessApplications, 'Team wiki');
+  const getPath = () => `${ACCOUNT_PATH}/access/apps/${getApplication().id}`;
+
+  test('an edit keeps other destinations, precedences and unknown fields', async () => {
+    const privateDestination = { type: 'private', cidr: '10.0.0.0/24' };
+    getApplication().destinations.push(privateDestination);
+    Object.assign(getApplication(), {
+      future_option: 1,
+      policies: [{ id: POLICY_IDS.staff, precedence: 40 }],
+    });
+
+    await sendChange(provider, 'accessApps.edit', scope =>
+      applicationChanges.buildUpdateChange(
+        scope,
+        getApplication(),
+        applyEdits({ address: 'docs.example.com' }),
+      ),
+    );
+
+    const body = {
+      type: 'self_hosted',
+      name: 'Team wiki',
+      domain: 'docs.example.com',
+      destinations: [{ type: 'public', uri: 'docs.example.com' }, privateDestination],
+      session_duration: '24h',
+      policies: [{ id: POLICY_IDS.staff, precedence: 40 }],
+      app_launcher_visible: true,
+      http_only_cookie_attribute: true,
+      future_option: 1,
+    };
+    expect(getWriteRequests(provider)).toEqual([{ method: 'PUT', path: getPath(), body }]);
+  });
+
+  test('revokes every session', async () => {
+    await sendChange(provider, 'accessApps.edit', scope =>
+      applicationChanges.buildRevokeChange(scope, getApplication()),
+    );
+
+    expect(getWriteRequests(provider)).toEqual([
+      { method: 'POST', path: `${getPath()}/revoke_tokens` },
+    ]);
+  });
+});
+
+describe('service tokens', () => {
+  const FIELDS = {
+    name: 'Uptime monitor',
+    duration: '8760h',
+    enabled: true,
+    tags: { team: 'platform' },
+  };
+  const clock = { getTime: () => Date.parse('2027-01-01T09:00:00Z') };
+
+  test.each([
+    [
+      'a rename keeps the tags',
+      (scope, token) =>
+        tokenChanges.buildUpdateChange(scope, token, applyEdits({ name: 'Monitor' })),
+      'PUT',
+      '',
+      { ...FIELDS, name: 'Monitor' },
+    ],
+    [
+      'turning off keeps the other fields',
+      (scope, token) => tokenChanges.buildToggleChange(scope, token, false),
+      'PUT',
+      '',
+      { ...FIELDS, enabled: false },
+    ],
+    [
+      'a rotation sets the end of the grace period',
+      (scope, token) => tokenChanges.buildRotateChange(scope, token, 24, clock),
+      'POST',
+      '/rotate',
+      { previous_client_secret_expires_at: '2027-01-02T09:00:00.000Z' },
+    ],
+    ['a deletion has no body', tokenChanges.buildDeleteChange, 'DELETE', '', undefined],
+  ])('%s', async (_description, buildChange, method, pathSuffix, body) => {
+    const token = findFixture(provider, serviceTokens, 'Uptime monitor');
+
+    await sendChange(provider, 'accessServiceTokens.edit', scope => buildChange(scope, token));
+
+    expect(getWriteRequests(provider)).toEqual([
+      { method, path: `${ACCOUNT_PATH}/access/service_tokens/${token.id}${pathSuffix}`, body },
+    ]);
+  });
+});
+
+describe('Gateway rules', () => {
+  const getRule = (name = 'Streaming at work') => findFixture(provider, gatewayRules, name);
+  const getPath = rule => `${ACCOUNT_PATH}/gateway/rules/${rule.id}`;
+  const sendRuleChange = buildChange => sendChange(provider, 'zeroTrust.edit', buildChange);
+
+  test.each([
+    [
+      'Streaming at work',
+      { domains: 'a.example\nb.example' },
+      { traffic: 'any(dns.domains[*] in {"a.example" "b.example"})' },
+    ],
+    ['Paste site uploads', { action: 'allow' }, { action: 'allow' }],
+  ])(
+    'an edit of %s keeps every field that the form does not show',
+    async (name, edits, expectedFields) => {
+      const rule = Object.assign(getRule(name), { future_option: 1 });
+
+      await sendRuleChange(scope => ruleChanges.buildUpdateChange(scope, rule, applyEdits(edits)));
+
+      const readOnlyFields = {
+        id: undefined,
+        version: undefined,
+        created_at: undefined,
+        updated_at: undefined,
+      };
+      expect(getWriteRequests(provider)).toEqual([
+        {
+          method: 'PUT',
+          path: getPath(rule),
+          body: { ...rule, ...readOnlyFields, ...expectedFields },
+        },
+      ]);
+    },
+  );
+
+  test('turns a rule off with PATCH, and undo turns it on', async () => {
+    const { undoChange } = await sendRuleChange(scope =>
+      ruleChanges.buildToggleChange(scope, getRule(), false),
+    );
+    await undoChange(ruleChanges.ruleToggleUndo);
+
+    expect(getWriteRequests(provider)).toEqual(
+      [false, true].map(enabled => ({
+        method: 'PATCH',
+        path: getPath(getRule()),
+        body: { enabled },
+      })),
+    );
+  });
+
+  test('deletes a rule', async () => {
+    const rule = getRule();
+
+    await sendRuleChange(scope => ruleChanges.buildDeleteChange(scope, rule));
+
+    expect(getWriteRequests(provider)).toEqual([{ method: 'DELETE', path: getPath(rule) }]);
+  });
+
+  test.each([
+    [['not(identity.email in {"ops@example.com"})'], 'the user is not ops@example.com'],
+    [['not(dns.fqdn != "a.example")'], 'the hostname is a.example'],
+    [['net.dst.port in {25 8000..8080}'], 'the destination port is 25 or 8000 to 8080'],
+    [['any(dns.content_category[*] in {2 67})'], 'the content category is one of 2 chosen'],
+    [
+      ['any(dns.domains[*] in $0e4a1d3c-7b1f-4c55-9a43-2f6f1c0b9d11)'],
+      'the domain is in a saved list',
+    ],
+    [
+      ['dns.fqdn == "a.example" or dns.fqdn == "b.example"', 'identity.groups.name == "Sales"'],
+      '(the hostname is a.example or the hostname is b.example) and the user’s group is Sales',
+    ],
+    [['future.field == 1'], 'a custom condition matches'],
+    [['((('], 'a custom condition matches'],
+  ])('describes %j', (sources, expectedText) => {
+    expect(describeConditions(sources).text).toBe(expectedText);
+  });
+});
