@@ -19,7 +19,7 @@ const enterService = chainSteps(
   fillField('Service address', 'localhost:3000'),
 );
 const openHostnames = chainSteps(launchProduct('Tunnel hostnames'), waitForText('2 hostnames'));
-const openRoutes = chainSteps(launchProduct('Private network routes'), waitForText('Reachable'));
+const openRoutes = chainSteps(launchProduct('Private network routes'), waitForText('Connected'));
 const enterRange = chainSteps(openRoutes, 'Add route', fillField('IP range', '10.20.0.0/22'));
 const openNetworks = chainSteps(launchProduct('Virtual networks'), waitForText('No routes'));
 const openLists = chainSteps(launchProduct('IP lists'), waitForText('2 lists'));
@@ -79,8 +79,7 @@ defineScreenshots('networking', {
   'ip-list-progress': chainSteps(
     pasteAddresses('198.51.100.14\n198.51.100.15\n203.0.113.0/28'),
     async app => app.provider.injectFault({ type: 'timeout', pathPattern: 'bulk_operations' }),
-    waitForText(/^Add 3 addresses/),
-    'Add addresses',
+    'Add to list',
     waitForText('Waiting in Cloudflare’s queue'),
   ),
 });

@@ -55,7 +55,7 @@ export function describeIpLists(provider) {
 
       await press('Add addresses');
       await fill('IP addresses and ranges', '192.0.2.1, Crawler\n192.0.2.2 203.0.113.45');
-      await submitForm('Add addresses');
+      await submitForm('Add to list');
 
       await screen.findByText('Cloudflare is updating the list');
       expect(getActivityEntries()[0].result).toBe('pending');

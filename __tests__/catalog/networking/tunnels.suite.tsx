@@ -182,7 +182,7 @@ export function describeTunnelHostnames(provider) {
 
       await screen.findByText('Hostname saved');
       expect(await screen.findByText('^/docs')).toBeOnTheScreen();
-      expect(screen.getByText('Protected by Access')).toBeOnTheScreen();
+      expect(screen.getByText('Team wiki')).toBeOnTheScreen();
     });
 
     test('offers no change for a tunnel that is configured on its server', async () => {

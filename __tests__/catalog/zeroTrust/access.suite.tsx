@@ -84,6 +84,37 @@ export function describeAccessPolicies(provider) {
       ).toBeOnTheScreen();
     });
 
+    test('deletes a policy that no app uses', async () => {
+      await renderItem();
+      await press(/^Former agency/);
+
+      await confirmAction('Delete policy', 'Delete Former agency?');
+
+      await screen.findByText('4 policies');
+      expect(getWriteRequests(provider)).toEqual([
+        { method: 'DELETE', path: `${ACCESS_PATH}/policies/${POLICY_IDS.formerAgency}` },
+      ]);
+    });
+
+    test('shows both versions when its people were edited elsewhere', async () => {
+      await renderItem();
+      await press(/^Staff/);
+      await press('Edit policy');
+      await press('Next');
+      await fill('Emails', '@example.com accounts@example.net audit@example.net');
+      await press('Next');
+      findFixture(provider, accessPolicies, 'Staff').include.push({
+        email: { email: 'legal@example.net' },
+      });
+
+      await submitForm('Save policy');
+
+      await screen.findByText('Keep mine');
+      expect(screen.getByText('legal@example.net')).toBeOnTheScreen();
+      expect(screen.getByText('audit@example.net')).toBeOnTheScreen();
+      expect(getWriteRequests(provider)).toEqual([]);
+    });
+
     test('lists and keeps the rules and fields that the form cannot edit', async () => {
       const policy = findFixture(provider, accessPolicies, 'Administrators');
       await renderItem();

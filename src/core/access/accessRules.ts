@@ -24,6 +24,14 @@ function readValue(rule: AccessRule, kind: string, key: string): string[] {
   return typeof value === 'string' && isEqual(rule, { [kind]: { [key]: value } }) ? [value] : [];
 }
 
+export function subtractRules(
+  rules: readonly AccessRule[],
+  excludedRules: readonly AccessRule[],
+): AccessRule[] {
+  const serializedRules = new Set(excludedRules.map(rule => JSON.stringify(rule)));
+  return rules.filter(rule => !serializedRules.has(JSON.stringify(rule)));
+}
+
 export function toAccessRules(group: RuleGroup): AccessRule[] {
   return [
     ...(group.isEveryone ? [{ everyone: {} }] : []),
@@ -54,8 +62,7 @@ export function toRuleGroup(nullableRules: readonly AccessRule[] | null | undefi
     serviceTokenIds: rules.flatMap(rule => readValue(rule, 'service_token', 'token_id')),
     otherRules: [],
   };
-  const editableRules = new Set(toAccessRules(group).map(rule => JSON.stringify(rule)));
-  return { ...group, otherRules: rules.filter(rule => !editableRules.has(JSON.stringify(rule))) };
+  return { ...group, otherRules: subtractRules(rules, toAccessRules(group)) };
 }
 
 /** Returns `currentRules` themselves, in their order, when `group` has not been edited. */

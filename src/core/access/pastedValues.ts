@@ -3,7 +3,7 @@ import { removeInvisibleCharacters } from '../text/invisibleCharacters';
 
 const DELIMITER_PATTERN = /[\s,;"“”[\]]+/;
 // A mail client copies recipients as `Name <address>`, and quotes a name that has a comma.
-const NAMED_ADDRESS_PATTERN = /(^|[,;\n])[ \t]*(?:"[^"\n]*" ?|[^,;\n<>@]*)<([^<>\s]+)>/g;
+const NAMED_ADDRESS_PATTERN = /(^|[,;\n])(?:[ \t]*"[^"\n]*" ?|[^,;\n<>@]*)<([^<>\s]+)>/g;
 const LOCAL_PART_PATTERN = /^[\w!#$%&+/=?^{|}~-][\w.!#$%&'+/=?^{|}~-]{0,63}$/;
 
 interface ParsedValues {

@@ -85,7 +85,7 @@ function AddAddressesForm({ scope, list }: { scope: AccountScope; list: IpList }
           onStatusChange: setStage,
         }),
       ]}
-      submitLabel={t('addItems.title')}
+      submitLabel={t('addItems.submit')}
       successMessage={t('addItems.done')}
     />
   );

@@ -21,7 +21,10 @@ import {
 } from '../../shared';
 import { applicationDetailPage } from '../../zeroTrust/accessApplications/ApplicationDetail';
 import { applicationFormPage } from '../../zeroTrust/accessApplications/ApplicationForm';
-import { formatApplicationName } from '../../zeroTrust/accessApplications/presentation';
+import {
+  describeProtection,
+  formatApplicationName,
+} from '../../zeroTrust/accessApplications/presentation';
 import { tunnelsQuery } from '../tunnels/queries';
 import { buildDnsRecordChange, buildRemoveChange } from './changes';
 import { hostnameFormPage } from './HostnameForm';
@@ -118,9 +121,9 @@ function HostnameDetail({
                 {application ? (
                   <ListRow
                     icon={ShieldCheck}
-                    iconTone="success"
-                    title={t('access.protected')}
-                    subtitle={formatApplicationName(application)}
+                    status={describeProtection(application)}
+                    title={formatApplicationName(application)}
+                    subtitle={t('access.application')}
                     onPress={() =>
                       openPage(applicationDetailPage, { scope, applicationId: application.id })
                     }

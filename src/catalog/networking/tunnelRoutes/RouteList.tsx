@@ -15,10 +15,19 @@ import { RouteRow } from './RouteRow';
 
 const t = getTranslator('tunnelRoutes');
 
-const SORT_ORDERS: SortOrder<TunnelRoute>[] = [
-  sortByText(route => route.network, t('fields.network')),
-  sortByText(route => getRouteNames(route).tunnelName, t('fields.tunnel')),
-  sortByNewest(route => route.created_at),
+function getNetworkName(route: TunnelRoute): string {
+  return route.virtual_network_name || t('defaultNetwork');
+}
+
+// The ranges of different virtual networks can overlap, so each network has its own section.
+function sortWithinNetwork({ label, compare }: SortOrder<TunnelRoute>): SortOrder<TunnelRoute> {
+  const compareNetworks = sortByText(getNetworkName).compare;
+  return { label, compare: (left, right) => compareNetworks(left, right) || compare(left, right) };
+}
+
+const SORT_ORDERS = [
+  sortWithinNetwork(sortByText(route => route.network, t('fields.network'))),
+  sortWithinNetwork(sortByNewest(route => route.created_at)),
 ];
 
 export function RouteList({ scope }: { scope: AccountScope }): ReactElement {
@@ -33,6 +42,7 @@ export function RouteList({ scope }: { scope: AccountScope }): ReactElement {
       getSearchText={route =>
         joinDetails(route.network, route.comment, route.tunnel_name, route.virtual_network_name)
       }
+      getSectionTitle={getNetworkName}
       sortOrders={SORT_ORDERS}
       renderRow={route => (
         <RouteRow scope={scope} route={route} status={describeRouteStatus(route, tunnels.data)} />

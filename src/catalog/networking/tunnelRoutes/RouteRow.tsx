@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 
 import { ListRow, type Status } from '../../../components';
 import type { AccountScope } from '../../../core/scope/providerScope';
-import { joinDetails } from '../../../i18n/format';
+import { getTranslator } from '../../../i18n';
 import type { TunnelRoute } from '../../../services/provider/privateNetworks';
 import { useOpenPage } from '../../shared';
+import { getRouteNames } from './presentation';
 import { routeDetailPage } from './RouteDetail';
+
+const t = getTranslator('tunnelRoutes');
 
 interface RouteRowProps {
   scope: AccountScope;
@@ -18,7 +21,7 @@ export function RouteRow({ scope, route, status }: RouteRowProps): ReactElement 
   return (
     <ListRow
       title={route.network}
-      subtitle={joinDetails(route.comment, route.tunnel_name)}
+      subtitle={route.comment || t('via', getRouteNames(route))}
       status={status}
       maxLineCount={2}
       onPress={() => openPage(routeDetailPage, { scope, routeId: route.id })}

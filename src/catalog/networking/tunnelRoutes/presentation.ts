@@ -22,7 +22,7 @@ export function describeRouteStatus(
     return undefined;
   }
   return isConnected(tunnel)
-    ? { label: t('statuses.reachable'), tone: 'success' }
+    ? { label: t('statuses.connected'), tone: 'success' }
     : { label: t('statuses.unreachable'), tone: 'danger' };
 }
 

@@ -9,7 +9,7 @@ import { getTranslator } from '../../../i18n';
 import type { AccessPolicy } from '../../../services/provider/accessPolicies';
 import { useOpenPage } from '../../shared';
 import { policyFormPage } from '../accessPolicies/PolicyForm';
-import { describeDecision, describePolicyEffect } from '../accessPolicies/presentation';
+import { describePolicyEffect } from '../accessPolicies/presentation';
 import { serviceTokensQuery } from '../serviceTokens/queries';
 import type { ApplicationFormValues } from './formValues';
 
@@ -42,7 +42,7 @@ export function PolicyChecklist({ scope, control, policies }: PolicyChecklistPro
             key={policy.id}
             role="checkbox"
             option={{
-              ...describeDecision(policy.decision),
+              value: policy.id,
               label: policy.name,
               description: describePolicyEffect(policy, serviceTokens).sentence,
             }}

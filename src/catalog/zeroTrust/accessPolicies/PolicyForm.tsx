@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { RowGroup, Section } from '../../../components';
+import { Card, RowGroup, Section } from '../../../components';
 import {
   FormOptionCards,
   FormSwitchRow,
@@ -18,7 +18,13 @@ import { defineFormPage } from '../../shared';
 import { serviceTokensQuery } from '../serviceTokens/queries';
 import { buildCreateChange, buildUpdateChange } from './changes';
 import { policyFormSchema, toFormValues, toPolicyInput, type PolicyFormValues } from './formValues';
-import { DECISIONS, describeDecision, describePolicy, describePolicyEffect } from './presentation';
+import {
+  DECISIONS,
+  describeDecision,
+  describePolicy,
+  describePolicyEdits,
+  describePolicyEffect,
+} from './presentation';
 import { RuleGroupFields } from './RuleGroupFields';
 
 const t = getTranslator('accessPolicies');
@@ -43,17 +49,17 @@ function PolicyForm({
       fieldNames: ['name', 'decision'],
       render: ({ control }) => (
         <>
-          <FormOptionCards
-            control={control}
-            name="decision"
-            options={[...new Set([...DECISIONS, initialValues.decision])].map(describeDecision)}
-          />
           <FormTextField
             control={control}
             name="name"
             variant="prose"
             label={tCommon('name')}
             hint={t('form.nameHint')}
+          />
+          <FormOptionCards
+            control={control}
+            name="decision"
+            options={[...new Set([...DECISIONS, initialValues.decision])].map(describeDecision)}
           />
         </>
       ),
@@ -88,12 +94,14 @@ function PolicyForm({
       render: ({ control }, values) =>
         LIMIT_GROUP_NAMES.map(groupName => (
           <Section key={groupName} title={t(`fields.${groupName}`)}>
-            <RuleGroupFields
-              control={control}
-              values={values}
-              groupName={groupName}
-              serviceTokens={serviceTokens}
-            />
+            <Card>
+              <RuleGroupFields
+                control={control}
+                values={values}
+                groupName={groupName}
+                serviceTokens={serviceTokens}
+              />
+            </Card>
           </Section>
         )),
     },
@@ -108,7 +116,11 @@ function PolicyForm({
       schema={policyFormSchema}
       initialValues={initialValues}
       steps={steps}
-      describeValues={values => describePolicy(toPolicyInput(values), serviceTokens.data ?? [])}
+      describeValues={values =>
+        policy
+          ? describePolicyEdits(policy, toPolicyInput(values), serviceTokens.data ?? [])
+          : describePolicy(toPolicyInput(values), serviceTokens.data ?? [])
+      }
       describeEffect={values => ({
         ...describePolicyEffect(toPolicyInput(values), serviceTokens.data ?? []),
         warnings: [

@@ -9,7 +9,6 @@ import { getTranslator } from '../../../i18n';
 import { COUNTRY_OPTIONS } from '../../../i18n/countries';
 import type { ServiceToken } from '../../../services/provider/serviceTokens';
 import { getPickerHint } from '../../shared';
-import { describeAccessRule } from './describeAccessRule';
 import {
   getMainField,
   requiresSignIn,
@@ -17,7 +16,7 @@ import {
   type PolicyFormValues,
   type RuleField,
 } from './formValues';
-import type { GroupName } from './presentation';
+import { describeGroup, type GroupName } from './presentation';
 
 const t = getTranslator('accessPolicies');
 
@@ -49,6 +48,11 @@ export function RuleGroupFields({
       !shownFields.includes(field) && (field !== 'identities' || requiresSignIn(values.decision)),
   );
 
+  // Only the include step has a switch for `everyone`.
+  const keptRules =
+    group.isEveryone && groupName !== 'include'
+      ? [{ everyone: {} }, ...group.otherRules]
+      : group.otherRules;
   const tokenNames = new Map(serviceTokens.data?.map(({ id, name }) => [id, name]));
   const tokenOptions = [...new Set([...tokenNames.keys(), ...group.serviceTokenIds])].map(id => ({
     value: id,
@@ -113,13 +117,14 @@ export function RuleGroupFields({
           />
         ))}
       </HStack>
-      {group.otherRules.length > 0 && (
+      {keptRules.length > 0 && (
         <Field label={t('form.otherRules')} hint={t('form.otherRulesHint')}>
           <RowGroup>
-            {group.otherRules.map((rule, index) => {
-              const { icon, title } = describeAccessRule(rule, serviceTokens.data ?? []);
-              return <ListRow key={index} icon={icon} iconTone="neutral" title={title} />;
-            })}
+            {describeGroup({ [groupName]: keptRules }, groupName, serviceTokens.data ?? []).map(
+              ({ icon, title }, index) => (
+                <ListRow key={index} icon={icon} iconTone="neutral" title={title} />
+              ),
+            )}
           </RowGroup>
         </Field>
       )}

@@ -4,6 +4,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import UserCheck from 'lucide-react-native/icons/user-check';
 
 import type { LucideIcon, Option, Status } from '../../../components';
+import { subtractRules } from '../../../core/access/accessRules';
 import type { FieldValue } from '../../../core/change/fieldChanges';
 import { getTranslator } from '../../../i18n';
 import { formatUnknownValue } from '../../../i18n/format';
@@ -20,6 +21,8 @@ export const DECISIONS = ['allow', 'deny', 'non_identity', 'bypass'] as const;
 export const GROUP_NAMES = ['include', 'require', 'exclude'] as const;
 
 export type GroupName = (typeof GROUP_NAMES)[number];
+
+type RuleGroups = Pick<AccessPolicyInput, GroupName>;
 
 const DECISION_APPEARANCES = {
   allow: { icon: UserCheck, tone: 'success' },
@@ -41,11 +44,11 @@ export function describeDecision(value: string): Option & Status & { icon: Lucid
 }
 
 export function describeGroup(
-  policy: AccessPolicyInput,
+  groups: RuleGroups,
   groupName: GroupName,
   serviceTokens: readonly ServiceToken[],
 ): AccessRuleDescription[] {
-  return (policy[groupName] ?? []).map(rule => {
+  return (groups[groupName] ?? []).map(rule => {
     const description = describeAccessRule(rule, serviceTokens);
     const { condition } = description;
     // "Anyone in Germany" would read as if one requirement were enough.
@@ -55,6 +58,15 @@ export function describeGroup(
   });
 }
 
+// An address after "anyone with …" would read as part of that condition, so addresses come first.
+function formatSubjects(rules: readonly AccessRuleDescription[]): string {
+  const subjects = [
+    ...rules.filter(({ subject, value }) => subject === value),
+    ...rules.filter(({ subject, value }) => subject !== value),
+  ].map(({ subject }) => subject);
+  return formatShortList(subjects, 'and') || t('sentence.nobody');
+}
+
 export function describePolicyEffect(
   policy: AccessPolicyInput,
   serviceTokens: readonly ServiceToken[],
@@ -62,11 +74,6 @@ export function describePolicyEffect(
   const included = describeGroup(policy, 'include', serviceTokens);
   const required = describeGroup(policy, 'require', serviceTokens);
   const excluded = describeGroup(policy, 'exclude', serviceTokens);
-  const formatSubjects = (rules: AccessRuleDescription[]): string =>
-    formatShortList(
-      rules.map(({ subject }) => subject),
-      'and',
-    ) || t('sentence.nobody');
 
   const decision = DECISIONS.find(known => known === policy.decision);
   let sentence: string = t(
@@ -86,18 +93,51 @@ export function describePolicyEffect(
   };
 }
 
+function describeNameAndDecision({ name, decision }: AccessPolicyInput): FieldValue[] {
+  return [
+    { label: tCommon('name'), value: name },
+    { label: t('fields.decision'), value: describeDecision(decision).label },
+  ];
+}
+
+function formatGroup(
+  groups: RuleGroups,
+  groupName: GroupName,
+  serviceTokens: readonly ServiceToken[],
+): string {
+  return describeGroup(groups, groupName, serviceTokens)
+    .map(({ title }) => title)
+    .join('\n');
+}
+
 export function describePolicy(
   policy: AccessPolicyInput,
   serviceTokens: readonly ServiceToken[],
 ): FieldValue[] {
   return [
-    { label: tCommon('name'), value: policy.name },
-    { label: t('fields.decision'), value: describeDecision(policy.decision).label },
+    ...describeNameAndDecision(policy),
     ...GROUP_NAMES.map(groupName => ({
       label: t(`fields.${groupName}`),
-      value: describeGroup(policy, groupName, serviceTokens)
-        .map(({ title }) => title)
-        .join('\n'),
+      value: formatGroup(policy, groupName, serviceTokens),
     })),
+  ];
+}
+
+/** Lists only the rules that differ from `original`, so that one edit stands out in a long list. */
+export function describePolicyEdits(
+  original: AccessPolicyInput,
+  edited: AccessPolicyInput,
+  serviceTokens: readonly ServiceToken[],
+): FieldValue[] {
+  function formatDifference(left: RuleGroups, right: RuleGroups, groupName: GroupName): string {
+    const rules = subtractRules(left[groupName] ?? [], right[groupName] ?? []);
+    return formatGroup({ [groupName]: rules }, groupName, serviceTokens);
+  }
+  return [
+    ...describeNameAndDecision(edited),
+    ...GROUP_NAMES.flatMap(groupName => [
+      { label: t(`added.${groupName}`), value: formatDifference(edited, original, groupName) },
+      { label: t(`removed.${groupName}`), value: formatDifference(original, edited, groupName) },
+    ]),
   ];
 }

@@ -34,7 +34,7 @@ export function UserList({ scope }: { scope: AccountScope }): ReactElement {
           title={formatUser(user)}
           subtitle={formatLastLogin(user)}
           status={describeSeat(user)}
-          maxLineCount={2}
+          maxLineCount={1}
           onPress={() => openPage(userDetailPage, { scope, userId: user.id })}
         />
       )}

@@ -49,7 +49,9 @@ function DeviceDetail({ scope, listedDevice }: DeviceDetailProps): ReactElement 
   return (
     <ResourceDetail
       scope={scope}
-      query={{ ...query, data: query.data ?? listedDevice }}
+      query={
+        query.error?.kind === 'notFound' ? query : { ...query, data: query.data ?? listedDevice }
+      }
       selectResource={device => device}
     >
       {device => (

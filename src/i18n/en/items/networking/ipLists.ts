@@ -59,6 +59,7 @@ export const ipLists = {
     effect: 'Add {{addresses}} to {{name}}.',
     alreadyListed_one: '{{count}} address is already in the list. It isn’t added twice.',
     alreadyListed_other: '{{count}} addresses are already in the list. They aren’t added twice.',
+    submit: 'Add to list',
     done: 'Addresses added',
   },
   diagnostics: {
@@ -78,7 +79,7 @@ export const ipLists = {
   },
   removeItems: {
     open: 'Remove addresses',
-    hint: 'Select the addresses that you want to remove.',
+    hint: 'Tick addresses to remove them.',
     action: 'Remove {{addresses}}',
     title: 'Remove {{addresses}} from {{name}}?',
     message: 'Rules that use the list stop matching {{addresses}}.',

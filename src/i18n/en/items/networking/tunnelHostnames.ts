@@ -59,7 +59,7 @@ export const tunnelHostnames = {
   },
   access: {
     title: 'Who can open it',
-    protected: 'Protected by Access',
+    application: 'Access app',
     public: 'Open to everyone',
     publicHint: 'No Access app covers the whole hostname',
     protect: 'Require sign-in',

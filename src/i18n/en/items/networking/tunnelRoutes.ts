@@ -11,6 +11,7 @@ export const tunnelRoutes = {
   add: 'Add route',
   edit: 'Edit route',
   detailTitle: 'Route',
+  via: 'Through {{tunnelName}}',
   unknownTunnel: 'Unknown tunnel',
   defaultNetwork: 'Default network',
   fields: {
@@ -27,7 +28,7 @@ export const tunnelRoutes = {
     count_one: '{{formattedCount}} address',
     count_other: '{{formattedCount}} addresses',
   },
-  statuses: { reachable: 'Reachable', unreachable: 'Unreachable' },
+  statuses: { connected: 'Connected', unreachable: 'Unreachable' },
   effect: 'Enrolled devices reach {{network}} through {{tunnelName}}.',
   unreachable:
     'Devices can’t reach this range, because {{tunnelName}} isn’t connected. Start its connector, or choose another tunnel.',

@@ -23,6 +23,16 @@ export const accessPolicies = {
     justification: 'Asks for a reason',
     isolation: 'Opens in an isolated browser',
   },
+  added: {
+    include: 'Now also applies to',
+    require: 'Must now also match',
+    exclude: 'New exception',
+  },
+  removed: {
+    include: 'No longer applies to',
+    require: 'No longer required',
+    exclude: 'No longer an exception',
+  },
   decisions: {
     allow: {
       label: 'Allow',

@@ -103,7 +103,7 @@ export const gatewayRules = {
     brandEmbedding: 'brand imitation',
   },
   form: {
-    newTitle: 'New filtering rule',
+    newTitle: 'New rule',
     domainsQuestion: 'Which websites?',
     domainsHint: 'One per line. Each covers all of its subdomains and pages.',
     expectedDomain: 'a domain such as example.com',
@@ -111,7 +111,7 @@ export const gatewayRules = {
     tooManyDomains: 'That is too many for one rule. Split them between two rules',
     actionQuestion: 'What should happen?',
     blockHint: 'Devices can’t reach them',
-    allowHint: 'Skips the rules that come after this one',
+    allowHint: 'Skips the rules after this one',
     isEnabled: 'Rule is on',
     keptConditions: 'Kept as they are',
     keptConditionsHint: 'Change these conditions in the Cloudflare dashboard.',

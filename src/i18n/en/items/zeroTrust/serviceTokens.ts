@@ -35,7 +35,7 @@ export const serviceTokens = {
       'Its secret was reported as leaked, so Cloudflare turned it off. Replace the secret, then turn it on.',
   },
   form: {
-    newTitle: 'New service token',
+    newTitle: 'New token',
     question: 'What will use the token?',
     nameHint: 'Name the script or server, such as Deploy pipeline.',
     createEffect:
