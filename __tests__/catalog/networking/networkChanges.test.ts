@@ -11,7 +11,7 @@ import * as listChanges from '../../../src/catalog/networking/ipLists/changes';
 import * as routeChanges from '../../../src/catalog/networking/tunnelRoutes/changes';
 import * as networkChanges from '../../../src/catalog/networking/virtualNetworks/changes';
 import { getWriteRequests, setUpFakeProvider } from '../../support/fakeProvider';
-import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from './support';
+import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from '../../support/accountItems';
 
 const provider = setUpFakeProvider();
 

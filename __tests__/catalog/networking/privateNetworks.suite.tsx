@@ -7,7 +7,7 @@ import {
 import { getWriteRequests } from '../../support/fakeProvider';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, submitForm } from './support';
+import { ACCOUNT_PATH, confirmAction, submitForm } from '../../support/accountItems';
 
 export function describePrivateNetworks(provider) {
   async function addRoute(network) {

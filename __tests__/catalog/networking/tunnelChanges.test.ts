@@ -11,7 +11,7 @@ import {
   buildRenameChange,
 } from '../../../src/catalog/networking/tunnels/changes';
 import { getWriteRequests, setUpFakeProvider } from '../../support/fakeProvider';
-import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from './support';
+import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from '../../support/accountItems';
 
 const CATCH_ALL = { service: 'http_status:404' };
 const NEW_RULE = { hostname: 'git.example.com', service: 'http://localhost:3000' };

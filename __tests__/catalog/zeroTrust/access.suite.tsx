@@ -9,7 +9,7 @@ import {
 import { getWriteRequests, skipContractCheck } from '../../support/fakeProvider';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../networking/support';
+import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../../support/accountItems';
 
 const ACCESS_PATH = `${ACCOUNT_PATH}/access`;
 

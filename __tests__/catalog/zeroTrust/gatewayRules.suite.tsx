@@ -4,7 +4,7 @@ import { gatewayRules } from '../../../dev/server/routes/zeroTrust/gatewayRuleFi
 import { getWriteRequests } from '../../support/fakeProvider';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../networking/support';
+import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../../support/accountItems';
 
 const RULES_PATH = `${ACCOUNT_PATH}/gateway/rules`;
 

@@ -6,7 +6,7 @@ import { deriveUuid } from '../../../dev/server/state/ids';
 import { getWriteRequests } from '../../support/fakeProvider';
 import { press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../networking/support';
+import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../../support/accountItems';
 
 export function describeUsersAndDevices(provider) {
   describe('access-users', () => {

@@ -18,7 +18,7 @@ import { gatewayRulesQuery } from '../../../src/catalog/zeroTrust/gatewayRules/q
 import * as tokenChanges from '../../../src/catalog/zeroTrust/serviceTokens/changes';
 import { getWriteRequests, setUpFakeProvider } from '../../support/fakeProvider';
 import { createSession } from '../../support/testStore';
-import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from '../networking/support';
+import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from '../../support/accountItems';
 
 const provider = setUpFakeProvider();
 

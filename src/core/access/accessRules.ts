@@ -6,7 +6,7 @@ import { splitLines } from './pastedValues';
 export type AccessRule = Partial<Record<string, Partial<Record<string, unknown>> | null>>;
 
 /** The include, require or exclude rules of a policy, by the form field that edits them. */
-export interface RuleGroup {
+interface RuleGroup {
   isEveryone: boolean;
   /** One email address or `@domain` per line. */
   identities: string;

@@ -1,6 +1,6 @@
 export const tunnels = {
   title: 'Tunnels',
-  description: 'Connect servers without open ports',
+  description: 'Connect your own servers',
   keywords:
     'Cloudflare Tunnel, cloudflared, Argo, connector, tunnel token, is my server down, home lab, self-host',
   summary_one: '{{count}} tunnel',

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { ACCOUNT_IDS } from '../../../dev/server/fixtureIds';
-import { executeChange } from '../../../src/store/changes/executeChange';
-import { fill, press } from '../../support/interactions';
-import { createSession } from '../../support/testStore';
+import { ACCOUNT_IDS } from '../../dev/server/fixtureIds';
+import { executeChange } from '../../src/store/changes/executeChange';
+import { fill, press } from './interactions';
+import { createSession } from './testStore';
 
 export const ACCOUNT_PATH = `/accounts/${ACCOUNT_IDS.studio}`;
 
