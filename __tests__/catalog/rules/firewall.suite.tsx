@@ -144,6 +144,19 @@ export function describeFirewallRules(provider) {
       expect(getWriteRequests(provider)).toEqual([]);
     });
 
+    test('blocks a top network of the security events', async () => {
+      await renderWorkspaceItem(provider, 'security-events');
+      await press('Networks', 'tab');
+
+      await press(/^Block this network/);
+      await press('Next');
+
+      expect(await saveRule(provider)).toMatchObject({
+        action: 'block',
+        expression: expect.stringMatching(/^\(ip\.src\.asnum eq \d+\)$/),
+      });
+    });
+
     test('duplicates a rule without its ref', async () => {
       const storedRule = getStoredRuleset(provider).rules[0];
       await renderItem();

@@ -13,7 +13,7 @@ interface RequestMatch {
   value: string;
 }
 
-/** Returns a function that opens the form of a new firewall rule for the requests of `match`. */
+/** Returns a function that opens the form of a firewall rule that blocks the requests of `match`. */
 export function useOpenPrefilledFirewallRule(scope: ZoneScope): (match: RequestMatch) => void {
   const openPage = useOpenPage();
   return ({ field, value }) => {
@@ -24,6 +24,7 @@ export function useOpenPrefilledFirewallRule(scope: ZoneScope): (match: RequestM
         name: t(field === 'path' ? 'form.pathRuleName' : 'form.sourceRuleName', {
           value: formatFieldValue(field, text),
         }),
+        action: 'block',
         condition: createBuilderDraft(createConditionRow(field, { text })),
       },
     });

@@ -101,7 +101,7 @@ export interface RuleFormParams {
   ruleId?: string;
   isCopy?: boolean;
   templateId?: TemplateId;
-  prefill?: { name: string; condition: ConditionDraft };
+  prefill?: { name: string; action: string; condition: ConditionDraft };
 }
 
 export interface RuleDetailParams {
