@@ -16,8 +16,7 @@ import { useCopyToClipboard, useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatBytes, formatDate, formatOnOff, formatUnknownValue } from '../../../i18n/format';
 import type { D1Database } from '../../../services/provider/d1Databases';
-import { definePage, useOpenPage } from '../../shared';
-import { DeleteRow } from '../../workers/shared/DeleteRow';
+import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
 import { DetailPage } from '../../workers/shared/DetailPage';
 import { SectionFallback } from '../../workers/shared/SectionFallback';
 import { useDetailQuery } from '../../workers/shared/useDetailQuery';
@@ -99,7 +98,7 @@ function D1DatabaseDetail({ scope, row }: { scope: AccountScope; row: D1Database
         </RowGroup>
       </Section>
       <ChangeSection>
-        <DeleteRow
+        <DeleteResourceRow
           confirmLabel={t('remove.action')}
           title={t('remove.title', { name })}
           message={t('remove.message')}

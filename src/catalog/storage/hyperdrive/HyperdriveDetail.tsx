@@ -12,8 +12,7 @@ import {
   deleteHyperdriveConfig,
   restartHyperdrivePool,
 } from '../../../services/provider/hyperdriveConfigs';
-import { definePage, MASKED_VALUE, useOpenPage } from '../../shared';
-import { DeleteRow } from '../../workers/shared/DeleteRow';
+import { definePage, DeleteResourceRow, MASKED_VALUE, useOpenPage } from '../../shared';
 import { DetailPage } from '../../workers/shared/DetailPage';
 import { useDetailQuery } from '../../workers/shared/useDetailQuery';
 import { buildHyperdriveChange, type HyperdrivePageProps } from './changes';
@@ -129,7 +128,7 @@ function HyperdriveDetail({ scope, config: row }: HyperdrivePageProps): ReactEle
           title={t('restart.action')}
           onPress={confirmRestart}
         />
-        <DeleteRow
+        <DeleteResourceRow
           confirmLabel={t('remove.action')}
           title={t('remove.title', { name })}
           message={t('remove.message')}

@@ -18,8 +18,7 @@ import { useCopyToClipboard, useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatBytes, formatDateTime } from '../../../i18n/format';
 import type { KvKey } from '../../../services/provider/kvKeys';
-import { definePage, useOpenPage } from '../../shared';
-import { DeleteRow } from '../../workers/shared/DeleteRow';
+import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
 import { DetailPage } from '../../workers/shared/DetailPage';
 import { SectionFallback } from '../../workers/shared/SectionFallback';
 import type { KvNamespacePageProps } from '../kvNamespaces/KvNamespacePicker';
@@ -138,7 +137,7 @@ function KvKeyDetail({ row, ...parent }: KvNamespacePageProps & { row: KvKey }):
         </RowGroup>
       </Section>
       <ChangeSection>
-        <DeleteRow
+        <DeleteResourceRow
           confirmLabel={t('remove.action')}
           title={t('remove.title', { name })}
           message={t('remove.message', { namespaceName: namespace.title })}

@@ -9,8 +9,7 @@ import { getTranslator } from '../../../i18n';
 import { formatNumber } from '../../../i18n/format';
 import type { CursorPage } from '../../../services/provider/cursorPage';
 import type { KvKey } from '../../../services/provider/kvKeys';
-import { definePage, useOpenPage } from '../../shared';
-import { DeleteRow } from '../../workers/shared/DeleteRow';
+import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
 import { DetailPage } from '../../workers/shared/DetailPage';
 import { useDetailQuery } from '../../workers/shared/useDetailQuery';
 import { kvKeyListPage } from '../kvKeys/KvKeyList';
@@ -75,7 +74,7 @@ function KvNamespaceDetail({ scope, namespace: row }: KvNamespacePageProps): Rea
         </RowGroup>
       </Section>
       <ChangeSection>
-        <DeleteRow
+        <DeleteResourceRow
           confirmLabel={t('remove.action')}
           title={t('remove.title', { name })}
           message={t('remove.message')}

@@ -25,9 +25,8 @@ import {
   joinDetails,
 } from '../../../i18n/format';
 import type { Queue, QueueMetrics } from '../../../services/provider/queues';
-import { definePage, useOpenPage } from '../../shared';
+import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
 import { ConfirmationRow } from '../../shared/ConfirmationRow';
-import { DeleteRow } from '../../workers/shared/DeleteRow';
 import { DetailPage } from '../../workers/shared/DetailPage';
 import { SectionFallback } from '../../workers/shared/SectionFallback';
 import { useDetailQuery } from '../../workers/shared/useDetailQuery';
@@ -123,7 +122,7 @@ function QueueDetail({ scope, row }: { scope: AccountScope; row: Queue }): React
           onPress={() => openPage(queueFormPage, { scope, queue })}
         />
         <ConfirmationRow confirmation={buildQueueConfirmation(scope, queue, 'purge')} />
-        <DeleteRow {...buildQueueConfirmation(scope, queue, 'remove')} />
+        <DeleteResourceRow {...buildQueueConfirmation(scope, queue, 'remove')} />
       </ChangeSection>
     </DetailPage>
   );

@@ -11,8 +11,7 @@ import { useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDate } from '../../../i18n/format';
 import type { R2Bucket } from '../../../services/provider/r2Buckets';
-import { definePage, useOpenPage } from '../../shared';
-import { DeleteRow } from '../../workers/shared/DeleteRow';
+import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
 import { DetailPage } from '../../workers/shared/DetailPage';
 import { SectionFallback } from '../../workers/shared/SectionFallback';
 import { useDetailQuery } from '../../workers/shared/useDetailQuery';
@@ -114,7 +113,7 @@ function R2BucketDetail({
             }
           />
         )}
-        <DeleteRow
+        <DeleteResourceRow
           confirmLabel={t('remove.action')}
           title={t('remove.title', { name })}
           message={t('remove.message')}

@@ -7,8 +7,7 @@ import { toAccountScope, type ZoneScope } from '../../../core/scope/providerScop
 import { useCopyToClipboard, useOptionalProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import type { WorkerRoute } from '../../../services/provider/workerRoutes';
-import { definePage, useOpenPage } from '../../shared';
-import { DeleteRow } from '../shared/DeleteRow';
+import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
 import { DetailPage } from '../shared/DetailPage';
 import { useDetailQuery } from '../shared/useDetailQuery';
 import { workersQuery } from '../shared/workerQueries';
@@ -68,7 +67,7 @@ function WorkerRouteDetail({ scope, row }: { scope: ZoneScope; row: WorkerRoute 
         </RowGroup>
       </Section>
       <ChangeSection>
-        <DeleteRow
+        <DeleteResourceRow
           confirmLabel={t('remove.action')}
           title={t('remove.title', { pattern: route.pattern })}
           message={t('remove.message')}

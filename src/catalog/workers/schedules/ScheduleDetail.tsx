@@ -6,8 +6,7 @@ import { ChangeSection } from '../../../containers';
 import { useCopyToClipboard, useProviderQuery, useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatRelativeTime } from '../../../i18n/format';
-import { definePage, ResourceDetail, useOpenPage } from '../../shared';
-import { DeleteRow } from '../shared/DeleteRow';
+import { definePage, DeleteResourceRow, ResourceDetail, useOpenPage } from '../../shared';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import { buildScheduleChange } from './changes';
 import { NextRuns } from './NextRuns';
@@ -68,7 +67,7 @@ function ScheduleDetail({
             </RowGroup>
           </Section>
           <ChangeSection>
-            <DeleteRow
+            <DeleteResourceRow
               confirmLabel={t('remove.action')}
               title={t('remove.title', { workerName })}
               message={t('remove.message', { schedule: formatCron(cron) })}

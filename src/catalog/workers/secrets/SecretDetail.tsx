@@ -7,8 +7,13 @@ import { useCopyToClipboard, useProviderQuery, useScreenTitle } from '../../../h
 import { getTranslator } from '../../../i18n';
 import { formatUnknownValue } from '../../../i18n/format';
 import type { WorkerSecret } from '../../../services/provider/workerSecrets';
-import { definePage, MASKED_VALUE, ResourceDetail, useOpenPage } from '../../shared';
-import { DeleteRow } from '../shared/DeleteRow';
+import {
+  definePage,
+  DeleteResourceRow,
+  MASKED_VALUE,
+  ResourceDetail,
+  useOpenPage,
+} from '../../shared';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import { buildSecretDeletion } from './changes';
 import { workerSecretsQuery } from './queries';
@@ -69,7 +74,7 @@ function SecretDetail({
             </RowGroup>
           </Section>
           <ChangeSection>
-            <DeleteRow
+            <DeleteResourceRow
               confirmLabel={t('remove.action')}
               title={t('remove.title', { name })}
               message={t('remove.message', { workerName })}

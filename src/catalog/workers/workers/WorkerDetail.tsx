@@ -9,13 +9,12 @@ import { ChangeSection } from '../../../containers';
 import { useAppSelector, useCopyToClipboard, useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDate, formatList } from '../../../i18n/format';
-import { definePage, useOpenPage } from '../../shared';
+import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
 import { workerDeploymentListPage } from '../deployments/WorkerDeploymentList';
 import { workerSchedulesQuery } from '../schedules/queries';
 import { scheduleListPage } from '../schedules/ScheduleList';
 import { workerSecretsQuery } from '../secrets/queries';
 import { secretListPage } from '../secrets/SecretList';
-import { DeleteRow } from '../shared/DeleteRow';
 import { DetailPage } from '../shared/DetailPage';
 import { useDetailQuery } from '../shared/useDetailQuery';
 import { WebLinkRow } from '../shared/WebLinkRow';
@@ -128,7 +127,7 @@ function WorkerDetail({ scope, workerName }: WorkerPageProps): ReactElement {
         </RowGroup>
       </Section>
       <ChangeSection>
-        <DeleteRow
+        <DeleteResourceRow
           confirmLabel={t('remove.action')}
           title={t('remove.title', { name: workerName })}
           message={t('remove.message')}
