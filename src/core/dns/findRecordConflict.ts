@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { isProxiableDnsType, type DnsRecord } from './dnsRecord';
 import { normalizeAnswer, type NormalizedDnsRecord } from './normalizeDnsRecord';
 
-export interface RecordConflict {
+interface RecordConflict {
   /** The provider rejects every kind but `sharedCnameName`, which resolvers handle unreliably. */
   kind: 'duplicate' | 'cnameConflict' | 'delegated' | 'sharedCnameName';
   /** The type of the existing record. */

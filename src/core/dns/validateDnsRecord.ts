@@ -38,7 +38,7 @@ export type DnsErrorCode =
   | 'notProxiable'
   | 'invalidComment';
 
-export interface DnsValidationError {
+interface DnsValidationError {
   field: DnsRecordField;
   code: DnsErrorCode;
 }
