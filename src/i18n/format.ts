@@ -10,6 +10,9 @@ const t = getTranslator('common');
 /** An ISO 8601 string, or milliseconds since the Unix epoch. */
 type Timestamp = string | number | null | undefined;
 
+// A time that the provider has just recorded can be slightly ahead of the device's clock.
+const CLOCK_SKEW_MS = 5000;
+
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 
 /** "184,200" */
@@ -82,7 +85,7 @@ export function formatRecentTime(timestamp: Timestamp, currentTime = Date.now())
 export function formatRelativeTime(timestamp: Timestamp, currentTime = Date.now()): string {
   return formatTimestamp(timestamp, date =>
     Math.abs(currentTime - date.getTime()) < 60_000
-      ? t('justNow')
+      ? t(date.getTime() > currentTime + CLOCK_SKEW_MS ? 'inAMoment' : 'justNow')
       : formatDistanceStrict(date, currentTime, { addSuffix: true }),
   );
 }

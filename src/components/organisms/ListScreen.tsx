@@ -11,6 +11,7 @@ import { ScreenFrame, useRefreshControl, type ScreenOptions } from './ScreenFram
 
 export interface ListScreenProps<Item>
   extends ScreenOptions, Pick<FlashListProps<Item>, 'onEndReached' | 'onViewableItemsChanged'> {
+  /** Not a deferred value: FlashList updates its layouts during render, and fails if one is discarded. */
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Rows are recycled, so they must keep no state of their own. */

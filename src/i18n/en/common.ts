@@ -33,6 +33,7 @@ export const common = {
   status: 'Status',
   unknown: 'Unknown',
   yes: 'Yes',
+  inAMoment: 'in a moment',
   justNow: 'just now',
   listAnd: '{{head}} and {{last}}',
   listOr: '{{head}} or {{last}}',

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import Share from 'lucide-react-native/icons/share';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import {
   Chip,
@@ -35,11 +35,10 @@ export function ActivityLogScreen({ navigation }: ScreenProps<'ActivityLog'>): R
   const selectedEntryId = useSelectedRouteParams('ActivityEntry')?.entryId;
   const [filter, updateFilter] = useActivityFilter();
   const [searchText, setSearchText] = useListFilter('activity/search', '');
-  const deferredSearchText = useDeferredValue(searchText);
   const filteredEntries = useMemo(() => filterEntries(entries, filter), [entries, filter]);
   const matchingEntries = useMemo(
-    () => searchEntries(filteredEntries, deferredSearchText),
-    [deferredSearchText, filteredEntries],
+    () => searchEntries(filteredEntries, searchText),
+    [searchText, filteredEntries],
   );
   const hasEntries = entries.length > 0;
 
@@ -67,7 +66,7 @@ export function ActivityLogScreen({ navigation }: ScreenProps<'ActivityLog'>): R
       return <UnreadableActivityState />;
     }
     return hasEntries ? (
-      <NoMatchState searchText={deferredSearchText} onClear={clearFilters} />
+      <NoMatchState searchText={searchText} onClear={clearFilters} />
     ) : (
       <MessageState
         icon={History}
