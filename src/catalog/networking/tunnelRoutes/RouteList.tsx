@@ -8,7 +8,7 @@ import { joinDetails } from '../../../i18n/format';
 import type { TunnelRoute } from '../../../services/provider/privateNetworks';
 import { ResourceList, sortByNewest, sortByText, useOpenPage, type SortOrder } from '../../shared';
 import { tunnelsQuery } from '../tunnels/queries';
-import { describeRouteStatus, getRouteNames } from './presentation';
+import { describeRouteStatus } from './presentation';
 import { tunnelRoutesQuery } from './queries';
 import { routeFormPage } from './RouteForm';
 import { RouteRow } from './RouteRow';
