@@ -14,5 +14,6 @@ export * from './forms/useCloseOnSuccess';
 export * from './forms/useFormSubmission';
 export * from './states/ErrorState';
 export * from './states/StatusBanners';
+export * from './zones/ActivationCheck';
 export * from './zones/CatalogZonePicker';
 export * from './zones/zonePresentation';

@@ -13,14 +13,13 @@ import {
   ValueRow,
   type TextButtonProps,
 } from '../../components';
-import { getZoneStatus } from '../../containers';
+import { ActivationCheck, getZoneStatus } from '../../containers';
 import type { HealthIssue } from '../../core/zone/healthIssues';
 import { useAppDispatch, useAppNavigation, useCopyToClipboard } from '../../hooks';
 import { getTranslator } from '../../i18n';
 import { accountSelected } from '../../store/connections/connectionsSlice';
 import { catalogZoneSelected } from '../../store/zones/zoneChoicesSlice';
 import type { ZoneTabProps } from '../zoneDetail/zoneTabProps';
-import { ActivationCheck } from './ActivationCheck';
 import { getIssueTone, type ZoneHealth } from './useZoneHealth';
 
 const t = getTranslator('health');

@@ -1,18 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
 import { Banner } from '../../components';
-import { ChangeErrorBanner, ScopedChangeButton } from '../../containers';
+import type { ZoneScope } from '../../core/scope/providerScope';
+import type { Zone } from '../../core/zone/zone';
 import { useChange } from '../../hooks';
 import { getTranslator } from '../../i18n';
 import { requestActivationCheck } from '../../services/provider/zones';
 import type { ChangeOutcome } from '../../store/changes/change';
 import { inventoryQuery } from '../../store/zones/inventoryQuery';
-import type { ZoneTabProps } from '../zoneDetail/zoneTabProps';
+import { ScopedChangeButton } from '../changes/ChangeControls';
+import { ChangeErrorBanner } from '../changes/ChangeErrorBanner';
 
 const t = getTranslator('health');
 
 /** Reports its outcome in place, because a toast would be hidden under the sheet. */
-export function ActivationCheck({ zone, scope }: ZoneTabProps): ReactElement {
+export function ActivationCheck({ zone, scope }: { zone: Zone; scope: ZoneScope }): ReactElement {
   const { isSending, sendChange } = useChange();
   const [outcome, setOutcome] = useState<ChangeOutcome | null>(null);
   const target = { scope, permission: 'zone.edit' } as const;
