@@ -69,6 +69,12 @@ export const SCHEMA_DEFECTS: SchemaDefect[] = [
     pointers: ['#/components/schemas/pages_deployment'],
     overrides: { nullable: true },
   },
+  {
+    reason: 'An email destination documents a null `verified` until it is verified.',
+    directions: ['response'],
+    pointers: ['#/components/schemas/email_verified'],
+    overrides: { nullable: true },
+  },
 ];
 
 /** Any endpoint can answer with this. An error schema that rejects it is not applied. */

@@ -1,5 +1,8 @@
 export * from './ConfirmationRow';
 export * from './DeleteResourceRow';
+export * from './emailAddressSchema';
+export * from './ExpiryCountdown';
+export * from './linkRefetch';
 export * from './pickerHint';
 export * from './RelatedSection';
 export * from './ResourceDetail';
@@ -7,5 +10,6 @@ export * from './ResourceList';
 export * from './ScopeBar';
 export * from './SecretValue';
 export * from './sortOrders';
+export * from './statusDescription';
 export * from './workspaceItem';
 export * from './workspacePage';

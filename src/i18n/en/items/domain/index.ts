@@ -1,1 +1,17 @@
-export const domainNamespaces = {};
+import { createZone } from './createZone';
+import { dnssec } from './dnssec';
+import { domainRegistrations } from './domainRegistrations';
+import { edgeCertificates } from './edgeCertificates';
+import { emailRouting } from './emailRouting';
+import { expiry } from './expiry';
+import { zoneLifecycle } from './zoneLifecycle';
+
+export const domainNamespaces = {
+  createZone,
+  dnssec,
+  domainRegistrations,
+  edgeCertificates,
+  emailRouting,
+  expiry,
+  zoneLifecycle,
+};

@@ -1,0 +1,57 @@
+export const createZone = {
+  title: 'Add a domain',
+  description: 'Bring a site to Cloudflare',
+  keywords:
+    'create zone, new zone, add site, add website, onboard, name servers, nameservers, scan DNS records, activation check',
+  headline: 'Bring a domain to Cloudflare',
+  introduction:
+    'You keep your registrar. Nothing changes for visitors until you switch name servers.',
+  overview: {
+    title: 'How it works',
+    name: 'Enter a domain that you own.',
+    records: 'Copy its DNS records, so that the site and mail keep working.',
+    nameServers: 'Switch name servers at your registrar.',
+  },
+  unfinished: 'Finish setting up',
+  add: 'Add domain',
+  form: {
+    question: 'Which domain do you want to add?',
+    name: 'Domain',
+    hint: 'Type it, or paste a link to the site.',
+    invalid: 'Enter a domain such as example.com',
+    duplicate: 'This domain is already in the account',
+    effect:
+      'Add {{zoneName}} to Cloudflare. Visitors notice nothing until you switch its name servers.',
+    activity: 'Add domain {{zoneName}}',
+    done: 'Domain added',
+  },
+  setupTitle: 'Set up domain',
+  active: 'Cloudflare is serving this domain. There is nothing left to do.',
+  records: {
+    title: '1. Copy its DNS records',
+    count_one: '{{count}} record on Cloudflare',
+    count_other: '{{count}} records on Cloudflare',
+    hint: 'A scan can miss records. Compare them with your current DNS host.',
+    scan: 'Scan for records',
+    scanActivity: 'Scan {{zoneName}} for DNS records',
+    scanning: 'Scanning. Records appear here as they are found.',
+    noneFound: 'The scan found nothing new. Scan again, or add records in the domain’s DNS tab.',
+    accept_one: 'Add {{count}} record',
+    accept_other: 'Add {{count}} records',
+    acceptTitle: 'Add these records to {{zoneName}}?',
+    acceptMessage: 'Records that are switched on are added. The others are discarded.',
+    acceptActivity_one: 'Add {{count}} scanned record to {{zoneName}}',
+    acceptActivity_other: 'Add {{count}} scanned records to {{zoneName}}',
+    accepted: 'Records added',
+  },
+  nameServers: {
+    title: '2. Switch name servers',
+    label: 'Name server {{number}}',
+    hint: 'Where you bought the domain, turn off DNSSEC, then replace all its name servers with these.',
+    noRecords: 'Add the records first. Switching now would take the site and its mail offline.',
+  },
+  activation: {
+    title: '3. Check the switch',
+    hint: 'It can take a day. You can check once an hour on the Free plan, and every 5 minutes on paid plans.',
+  },
+} as const;
