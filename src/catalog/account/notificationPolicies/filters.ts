@@ -1,0 +1,92 @@
+import type { Option } from '../../../components';
+import type { FieldValue } from '../../../core/change/fieldChanges';
+import type { Zone } from '../../../core/zone/zone';
+import { getTranslator } from '../../../i18n';
+import { formatList, formatUnknownValue } from '../../../i18n/format';
+import type {
+  AlertFilterOption,
+  AlertFilters,
+  AlertType,
+} from '../../../services/provider/notificationPolicies';
+
+const t = getTranslator('notificationPolicies');
+
+const LABELLED_KEYS = [
+  'zones',
+  'slo',
+  'incident_impact',
+  'new_status',
+  'pool_id',
+  'tunnel_id',
+  'health_check_id',
+] as const;
+const RESOURCE_ID_PATTERN = /^[\da-f-]{32,36}$/;
+const ENUM_VALUE_PATTERN = /^[a-z]+(_[a-z]+)+$/i;
+
+export function formatFilterKey(key: string): string {
+  const labelledKey = LABELLED_KEYS.find(knownKey => knownKey === key);
+  return labelledKey ? t(`filters.${labelledKey}`) : formatUnknownValue(key);
+}
+
+export function isFilterRequired(filter: AlertFilterOption): boolean {
+  return /^[1-9]/.test(filter.Range ?? '');
+}
+
+export function isSingleValueFilter(filter: AlertFilterOption): boolean {
+  return /(^|-)1$/.test(filter.Range ?? '');
+}
+
+/** Returns whether the app can list the values of `filter`. */
+function isFilterSelectable(filter: AlertFilterOption): boolean {
+  return filter.Key === 'zones' || Boolean(filter.AvailableValues?.length);
+}
+
+export function listSelectableFilters(type: AlertType): AlertFilterOption[] {
+  return type.filter_options?.filter(isFilterSelectable) ?? [];
+}
+
+export function canCreateAlert(type: AlertType): boolean {
+  return type.filter_options?.filter(isFilterRequired).every(isFilterSelectable) ?? true;
+}
+
+export function getFilterOptions(filter: AlertFilterOption, zones: readonly Zone[]): Option[] {
+  return filter.Key === 'zones'
+    ? zones.map(zone => ({ value: zone.id, label: zone.displayName }))
+    : (filter.AvailableValues ?? []).map(value => ({
+        value: value.ID,
+        label: value.Description || formatUnknownValue(value.ID),
+      }));
+}
+
+export function describeFilters(
+  filters: AlertFilters,
+  type: AlertType,
+  zones: readonly Zone[],
+): FieldValue[] {
+  return Object.entries(filters).map(([key, values]) => {
+    const options = getFilterOptions(
+      type.filter_options?.find(filter => filter.Key === key) ?? { Key: key },
+      zones,
+    );
+    const labels = values
+      .map(
+        value =>
+          options.find(option => option.value === value)?.label ??
+          (ENUM_VALUE_PATTERN.test(value) ? formatUnknownValue(value) : value),
+      )
+      .filter(label => !RESOURCE_ID_PATTERN.test(label));
+    if (labels.length < values.length) {
+      labels.push(t('unnamedValues', { count: values.length - labels.length }));
+    }
+    return { label: formatFilterKey(key), value: formatList(labels) };
+  });
+}
+
+/** The provider can return a filter without values as null or as an empty array. */
+export function omitEmptyFilters(filters: AlertFilters | null | undefined): AlertFilters {
+  return Object.fromEntries(
+    Object.entries(filters ?? {}).filter(
+      ([, values]) => Array.isArray(values) && values.length > 0,
+    ),
+  );
+}

@@ -1,0 +1,42 @@
+export const subscriptions = {
+  title: 'Plans and subscriptions',
+  description: 'What you pay Cloudflare for',
+  keywords: 'billing, cost, price, payment, monthly spend, plan renewal, add-ons',
+  summary_one: '{{count}} subscription',
+  summary_other: '{{count}} subscriptions',
+  detailTitle: 'Subscription',
+  empty: { title: 'No subscriptions', message: 'Domains on the Free plan usually have none.' },
+  totalLabel: 'Average per month',
+  totalHint: 'Before usage charges and tax',
+  wholeAccount: 'Whole account',
+  contract: 'By contract',
+  prices: {
+    weekly: '{{price}} a week',
+    monthly: '{{price}} a month',
+    quarterly: '{{price}} a quarter',
+    yearly: '{{price}} a year',
+  },
+  states: {
+    Paid: { label: 'Paid', explanation: 'It renews at the end of the current period.' },
+    Provisioned: { label: 'Active', explanation: 'This product is ready to use.' },
+    Trial: { label: 'Trial', explanation: 'Charges can start when the trial ends.' },
+    AwaitingPayment: {
+      label: 'Payment due',
+      explanation: 'Pay the open invoice in the Cloudflare dashboard to keep this product.',
+    },
+    Failed: {
+      label: 'Failed',
+      explanation: 'Check the payment method in the Cloudflare dashboard.',
+    },
+    Cancelled: { label: 'Cancelled', explanation: 'It won’t renew.' },
+    Expired: { label: 'Expired', explanation: 'This subscription has ended.' },
+  },
+  fields: {
+    price: 'Price',
+    target: 'Applies to',
+    periodStart: 'Period started',
+    periodEnd: 'Period ends',
+  },
+  included: 'Included',
+  readOnlyHint: 'Change or cancel it in the Cloudflare dashboard.',
+} as const;

@@ -1,0 +1,58 @@
+import { encodePath, listAllByCursor, type ListOptions, type ProviderClient } from './client';
+
+export interface AuditEvent {
+  id: string;
+  action?: { description?: string | null; result?: string; time?: string; type?: string } | null;
+  actor?: {
+    email?: string;
+    type?: string;
+    context?: string;
+    ip_address?: string;
+    token_name?: string;
+  } | null;
+  resource?: { id?: string; product?: string; type?: string } | null;
+  zone?: { id?: string; name?: string } | null;
+  raw?: { cf_ray_id?: string; user_agent?: string } | null;
+}
+
+const DAY_MS = 86_400_000;
+
+// An event's resource holds the request and response bodies, which can contain secrets.
+function omitBodies({ resource, ...event }: AuditEvent): AuditEvent {
+  return {
+    ...event,
+    resource: { id: resource?.id, product: resource?.product, type: resource?.type },
+  };
+}
+
+/** Lists the last `dayCount` days, newest first. The bounds stay constant across cursors. */
+export async function listAuditEvents(
+  client: ProviderClient,
+  accountId: string,
+  dayCount: number,
+  { onProgress }: ListOptions<AuditEvent>,
+): Promise<AuditEvent[]> {
+  const endTime = Date.now();
+  const events = await listAllByCursor<AuditEvent>(
+    client,
+    encodePath`/accounts/${accountId}/logs/audit`,
+    {
+      query: {
+        since: new Date(endTime - dayCount * DAY_MS).toISOString(),
+        before: new Date(endTime).toISOString(),
+        direction: 'desc',
+        limit: 1000,
+      },
+      onProgress: loadedEvents => onProgress?.(loadedEvents.map(omitBodies)),
+    },
+  );
+  return events.map(omitBodies);
+}
+
+/** The API requires both bounds, so the path asks for one event of the previous day. */
+export function getAuditProbePath(accountId: string): string {
+  const formatDay = (time: number): string => new Date(time).toISOString().slice(0, 10);
+  const since = formatDay(Date.now() - DAY_MS);
+  const before = formatDay(Date.now());
+  return encodePath`/accounts/${accountId}/logs/audit?since=${since}&before=${before}&limit=1`;
+}
