@@ -3,7 +3,7 @@ import { URL } from 'whatwg-url-minimum';
 import { removeInvisibleCharacters } from '../text/invisibleCharacters';
 import { extractHostname } from './hostname';
 
-export interface PageAddress {
+interface PageAddress {
   hostname: string;
   /** Percent-encoded, with a leading slash. */
   path: string;

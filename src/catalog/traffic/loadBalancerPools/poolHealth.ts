@@ -1,6 +1,6 @@
 import type { OriginProbe, Pool, PoolOrigin } from '../../../services/provider/loadBalancerPools';
 
-export type OriginState = 'healthy' | 'degraded' | 'down' | 'disabled' | 'unknown';
+type OriginState = 'healthy' | 'degraded' | 'down' | 'disabled' | 'unknown';
 export type PoolState = OriginState | 'unmonitored';
 
 /** An origin has no id, and its index can change between two reads. */
