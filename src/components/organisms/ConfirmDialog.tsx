@@ -110,6 +110,14 @@ export function ConfirmDialog({
       }}
       footer={
         <>
+          {/* In the footer, the keyboard cannot push the field out of view. */}
+          {typedName !== undefined && (
+            <TypedNameField
+              expectedName={typedName}
+              value={typedText}
+              onChangeText={setTypedText}
+            />
+          )}
           {availability ? (
             <ChangeButton {...confirmButtonProps} availability={availability} />
           ) : (
@@ -132,9 +140,6 @@ export function ConfirmDialog({
       </HStack>
       <EmphasizedText text={message} emphasis={emphasis} color="textMuted" />
       {children}
-      {typedName !== undefined && (
-        <TypedNameField expectedName={typedName} value={typedText} onChangeText={setTypedText} />
-      )}
     </Sheet>
   );
 }
