@@ -13,6 +13,8 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  /** Shares the free width of its row in place of part of its padding. */
+  isFlexible?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -22,6 +24,7 @@ export function Chip({
   isSelected,
   icon,
   trailingIcon,
+  isFlexible,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -32,9 +35,9 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, isFlexible && styles.flexibleTarget]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isFlexible && styles.flexibleChip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size="medium" color={color} />}
         <Text variant="secondary" color={color} isStrong numberOfLines={1}>
           {label}
@@ -59,5 +62,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  flexibleTarget: { flexGrow: 1 },
+  flexibleChip: { paddingHorizontal: spacing.sm - sizes.border },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
 }));

@@ -11,8 +11,8 @@ interface ChipGroupProps<Value extends OptionValue> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** `scroll` extends into the screen margins. */
-  layout?: 'scroll' | 'wrap';
+  /** `scroll` extends into the screen margins. `fill` fits the row first, and scrolls if it cannot. */
+  layout?: 'scroll' | 'fill' | 'wrap';
 }
 
 export function ChipGroup<Value extends OptionValue>({
@@ -29,6 +29,7 @@ export function ChipGroup<Value extends OptionValue>({
           key={option.value}
           label={option.label}
           icon={option.icon}
+          isFlexible={layout === 'fill'}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -44,6 +45,7 @@ export function ChipGroup<Value extends OptionValue>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
+      contentContainerStyle={layout === 'fill' && styles.fillContent}
     >
       {chips}
     </ScrollView>
@@ -55,6 +57,8 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', columnGap: spacing.xs + sizes.border },
   wrap: { flexWrap: 'wrap', marginVertical: -spacing.xs },
   scroll: { paddingHorizontal: spacing.screen },
+  fill: { flexGrow: 1, paddingHorizontal: spacing.screen },
+  fillContent: { flexGrow: 1 },
   scrollView: {
     flexGrow: 0,
     flexShrink: 0,
