@@ -150,6 +150,10 @@ describe('URLs', () => {
     });
   });
 
+  test('does not take a comma in a title for a CSV delimiter', () => {
+    expect(parseText('1,204 files changed:\n/a,b').targets).toEqual(['https://example.com/a,b']);
+  });
+
   test('resolves a path on the default hostname', () => {
     expect(parseText('/a', { defaultHostname: 'www.example.com' }).targets).toEqual([
       'https://www.example.com/a',

@@ -12,7 +12,7 @@ import {
 import { MAX_PURGE_TARGET_COUNT, type PurgeTargetMode } from './purgeRequest';
 import { findTableDelimiter, isHeadingLine, tokenizeLine } from './tokenizeLine';
 
-export interface PurgeInput {
+interface PurgeInput {
   mode: PurgeTargetMode;
   inputText: string;
   zoneName: string;

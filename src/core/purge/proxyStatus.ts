@@ -3,7 +3,7 @@ import { isHostnameInZone } from '../network/hostname';
 import { getSeverity, type PurgeEntry } from './purgeEntry';
 
 /** Whether each record name, wildcards included, is proxied. */
-export type ProxyStatuses = ReadonlyMap<string, boolean>;
+type ProxyStatuses = ReadonlyMap<string, boolean>;
 
 export interface ZoneDns {
   zoneName: string;

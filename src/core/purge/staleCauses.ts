@@ -2,7 +2,7 @@ import { getTargetHostnames, splitTarget, type PurgeRequest } from './purgeReque
 import { parsePurgeTargets } from './parsePurgeTargets';
 
 /** A reason why old content can outlast an accepted purge. */
-export interface StaleCause {
+interface StaleCause {
   code:
     | 'invalidation'
     | 'browserCache'

@@ -1,4 +1,4 @@
-import { getAddressKind, hasFileExtension } from './addressKind';
+import { getAddressKind, hasFileExtension, type AddressKind } from './addressKind';
 import { SEPARATORS, trimTrailingPunctuation } from './punctuation';
 
 /** What one line holds: the addresses to parse, and the remaining words. */
@@ -33,7 +33,7 @@ function matchAt(stickyPattern: RegExp, text: string, index: number): string {
   return stickyPattern.exec(text)?.[0] ?? '';
 }
 
-function getWordKind(word: string): ReturnType<typeof getAddressKind> {
+function getWordKind(word: string): AddressKind | null {
   return getAddressKind(trimTrailingPunctuation(word, true));
 }
 
@@ -166,15 +166,16 @@ export function tokenizeLine(line: string, tableDelimiter?: string): LineTokens 
   return { addresses, words };
 }
 
-/** Whether a line without addresses only introduces a list: a title, a comment or a header row. */
-export function isHeadingLine(line: string): boolean {
-  return (
-    /^(#+ |\/\/ |```|sep=)|:( \[)?$/.test(line) ||
-    line.split(/[,;|\t]/).some(cell => COLUMN_NAME_PATTERN.test(cell.trim()))
-  );
+function isHeaderRow(line: string): boolean {
+  return line.split(/[,;|\t]/).some(cell => COLUMN_NAME_PATTERN.test(cell.trim()));
 }
 
-/** Returns the delimiter of a CSV header row. Prose has a space after each of its commas. */
+/** Whether a line without addresses only introduces a list: a title, a comment or a header row. */
+export function isHeadingLine(line: string): boolean {
+  return /^(#+ |\/\/ |```|sep=)|:( \[)?$/.test(line) || isHeaderRow(line);
+}
+
+/** Returns the delimiter of a CSV header row. A Markdown table has a space after each one. */
 export function findTableDelimiter(headingLine: string): string | undefined {
-  return /[,;|](?=\S)/.exec(headingLine)?.[0];
+  return isHeaderRow(headingLine) ? /[,;|\t](?=\S)/.exec(headingLine)?.[0] : undefined;
 }
