@@ -51,7 +51,7 @@ test('a URL of another zone is purged in that zone', async ({ app }) => {
   await app.openZone('example.com', 'Cache');
   await app.fill(INPUT_LABEL, 'https://example.net/feed');
 
-  await app.press('Open example.net');
+  await app.press('Open zone');
   await app.press('Purge 1 URL');
   await confirmPurge(app, 'Purge 1 URL');
 

@@ -74,6 +74,12 @@ defineScreenshots('purge', {
     await app.press(/^Options/);
     await app.press('Mobile', 'radio');
   },
+  async 'options-keyboard'(app) {
+    await openTab(app);
+    await app.press(/^Options/);
+    await app.simulateKeyboard();
+    await app.fill('Origin', 'app.example.com');
+  },
   async 'top-urls'(app) {
     await pasteText(app, '/');
     await app.press('Top URLs');

@@ -36,6 +36,16 @@ export function describeEditor(provider) {
       expect(await screen.findByText('3 of 30')).toBeOnTheScreen();
     });
 
+    test('restores a list that was cleared', async () => {
+      await openEditor(provider, '/pricing');
+      await press('Clear');
+      await screen.findByText('0 of 30');
+
+      await press('Undo');
+
+      expect(getUrlInput()).toHaveDisplayValue('/pricing');
+    });
+
     test('refuses a paste over 100 KB and keeps the list', async () => {
       const { services } = await openEditor(provider, '/pricing');
       services.clipboard.setText('/a\n'.repeat(40_000));
@@ -77,7 +87,7 @@ export function describeEditor(provider) {
       const { store, scope } = await openEditor(provider, '/pricing\nhttps://example.net/feed');
       const zoneId = ZONE_IDS.exampleNet;
 
-      await press('Open example.net');
+      await press('Open zone');
 
       const state = store.getState();
       expect(selectPurgeDraft(state, scope, 'files').inputText).toBe('/pricing');

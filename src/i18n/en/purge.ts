@@ -18,7 +18,7 @@ export const purge = {
       label: 'Everything',
       explanation:
         'Removes every cached file for {{zoneName}}. Your server handles all traffic until the cache refills.',
-      effect: 'Every cached file is removed, in every data center.',
+      effect: 'Every cached file is removed worldwide.',
     },
     prefixes: {
       label: 'Prefixes',
@@ -28,8 +28,7 @@ export const purge = {
       count_one: '{{count}} prefix',
       count_other: '{{count}} prefixes',
       emptyAction: 'Purge prefixes',
-      effect:
-        'Every address on {{zoneName}} that starts this way is fetched fresh from your server on its next visit.',
+      effect: 'Every file that {{zoneName}} has cached under each prefix below is removed.',
     },
     hosts: {
       label: 'Hosts',
@@ -39,8 +38,7 @@ export const purge = {
       count_one: '{{count}} host',
       count_other: '{{count}} hosts',
       emptyAction: 'Purge hosts',
-      effect:
-        'Every file on each of these hosts of {{zoneName}} is fetched fresh from your server on its next visit.',
+      effect: 'Every file that {{zoneName}} has cached for each host below is removed.',
     },
     tags: {
       label: 'Tags',
@@ -50,8 +48,7 @@ export const purge = {
       count_one: '{{count}} tag',
       count_other: '{{count}} tags',
       emptyAction: 'Purge tags',
-      effect:
-        'Every file on {{zoneName}} with one of these tags is fetched fresh from your server on its next visit.',
+      effect: 'Every file that {{zoneName}} has cached with any tag below is removed.',
     },
   },
   everything: 'everything',
@@ -66,6 +63,7 @@ export const purge = {
     moreRows: 'and {{total}} more',
     topUrls: 'Top URLs',
     clear: 'Clear',
+    undoClear: 'Undo',
     emptyClipboard: 'There is no text to paste',
     clipboardUnreadable: 'Couldn’t read the clipboard',
     inputTooLarge: 'That text is over 100 KB. Paste only the part with the addresses.',
@@ -88,7 +86,7 @@ export const purge = {
     cleanUp: 'Clean up',
     usePrefix: 'Use prefix',
     movedToPrefixes: 'Moved to Prefixes. The rest is still under URLs.',
-    openZone: 'Open {{zoneName}}',
+    openZone: 'Open zone',
     keepHostname: 'Keep as custom hostname',
     purgeFirst: 'Purge first {{max}}',
   },
@@ -110,7 +108,7 @@ export const purge = {
     invalidationHint:
       'Files stay cached and are downloaded again only if they changed. Visitors may briefly get the old copy.',
     variantTitle: 'Variant',
-    variantHint: 'Only needed if your cache keeps a separate copy for these.',
+    variantHint: 'Only if your cache keeps a copy for each.',
     deviceType: 'Device type',
     deviceTypes: { all: 'All devices', mobile: 'Mobile', tablet: 'Tablet', desktop: 'Desktop' },
     country: 'Country',
@@ -118,7 +116,7 @@ export const purge = {
     languagePlaceholder: 'de or pt-BR',
     invalidLanguage: 'Enter one language code, such as de or pt-BR',
     origin: 'Origin',
-    originHint: 'The site that loads these files, for fonts and scripts.',
+    originHint: 'The site that loads these files.',
     invalidOrigin: 'Enter a site address, such as https://app.example.com',
   },
   confirm: {
@@ -132,7 +130,6 @@ export const purge = {
     fullOriginLoad:
       'Your server sends almost none of it today, and all of it until the cache refills.',
     lowOriginLoad: 'Little is cached, so your server should barely notice.',
-    safeToRepeat: 'Sending the same purge again does no harm.',
   },
   result: {
     titles: {
@@ -143,7 +140,8 @@ export const purge = {
     },
     statuses: { pending: 'Sending', accepted: 'Accepted', failed: 'Failed', unknown: 'Unknown' },
     subtitle: '{{subject}} on {{zoneName}}',
-    interrupted: 'Edgehelm closed before Cloudflare answered.',
+    interrupted: 'Edgehelm closed before Cloudflare answered',
+    safeToRepeat: '{{cause}}. It is safe to send the same purge again.',
     save: 'Save for next time',
     repeat: 'Purge again',
     edit: 'Edit list',
@@ -198,11 +196,12 @@ export const purge = {
     purge: 'Purge',
     showAll: 'Show all {{total}}',
     saveTitle: 'Save this purge',
-    saveHint: 'It appears on the Dashboard, two taps from done.',
+    saveHint: 'It will appear on the Dashboard.',
     namePlaceholder: 'After deploy',
     duplicateName: 'This zone already has a saved purge with this name',
     save: 'Save purge',
     savedMessage: 'Purge saved',
+    zoneHint: 'Saved for {{zoneName}}',
     editTitle: 'Saved purge',
     fixLines: 'Fix the list to save',
     remove: 'Remove saved purge',
@@ -213,7 +212,7 @@ export const purge = {
   topUrls: {
     title: 'Top URLs',
     search: 'Search top URLs',
-    caption: 'Most requested in the last 24 hours, without query strings.',
+    caption: 'Last 24 hours, without query strings',
     requestCount_one: '{{total}} request',
     requestCount_other: '{{total}} requests',
     alreadyAdded: 'In your list',

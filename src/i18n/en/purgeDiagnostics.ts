@@ -6,7 +6,7 @@ export const purgeDiagnostics = {
   },
   tooManyTargets: {
     title: 'over the limit of {{max}}',
-    message: 'The list has {{total}}. Send the first {{max}}, and the rest stay here.',
+    message: 'The list has {{total}}. The rest will stay here.',
   },
   noTarget: { title: 'no address here', message: '“{{text}}” has nothing to purge.' },
   invalidAddress: { title: 'not a valid address', message: 'Check “{{text}}” for typos.' },

@@ -3,7 +3,15 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Banner, Button, ChangeButton, ChipGroup, Screen, TextButton } from '../../components';
+import {
+  Banner,
+  Button,
+  ChangeButton,
+  ChipGroup,
+  Screen,
+  TextButton,
+  usePane,
+} from '../../components';
 import { MissingPermissionNotice, StatusBanners } from '../../containers';
 import { EMPTY_PURGE_DRAFT } from '../../core/purge/purgeDraft';
 import { MAX_PURGE_TARGET_COUNT, PURGE_MODES } from '../../core/purge/purgeRequest';
@@ -81,6 +89,7 @@ function PurgeButton({
 export function CacheTab({ zone, scope }: ZoneTabProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { isWide } = usePane();
   const mode = useAppSelector(state => selectPurgeMode(state, scope));
   const editor = usePurgeEditor({
     zone,
@@ -111,6 +120,7 @@ export function CacheTab({ zone, scope }: ZoneTabProps): ReactElement {
       <Screen onRefresh={refresh} footer={<PurgeButton editor={editor} onPress={confirmPurge} />}>
         <StatusBanners query={inventory} />
         <ChipGroup
+          layout={isWide ? 'scroll' : 'fill'}
           label={t('modeLabel')}
           options={MODE_OPTIONS}
           value={mode}

@@ -17,6 +17,12 @@ import {
 
 const t = getTranslator('purge');
 
+/** Omits the scheme of a URL, and the apex before a path. */
+function abbreviateTarget(target: string, zoneName: string): string {
+  const homeUrl = `https://${zoneName}/`;
+  return (target === homeUrl ? zoneName : target.replace(homeUrl, '/')).replace(/^https:\/\//, '');
+}
+
 export function RecentPurgesSection({
   zone,
   scope,
@@ -32,9 +38,7 @@ export function RecentPurgesSection({
   function renderRow(attempt: RecentPurge): ReactElement {
     const request = attempt.purge;
     const status = getPurgeStatus(attempt);
-    const shortTargets = request.targets.map(target =>
-      target.replace(`https://${zone.name}/`, '/').replace(/^https:\/\//, ''),
-    );
+    const shortTargets = request.targets.map(target => abbreviateTarget(target, zone.name));
 
     function editPurge(): void {
       dispatch(purgeRequestEdited({ scope, zoneName: zone.name, request }));

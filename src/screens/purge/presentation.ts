@@ -8,7 +8,7 @@ import type { Tone } from '../../theme';
 
 const t = getTranslator('purge');
 
-export type PurgeStatus = 'pending' | 'accepted' | 'failed' | 'unknown';
+type PurgeStatus = 'pending' | 'accepted' | 'failed' | 'unknown';
 
 export type PurgeAttempt = Pick<ActivityEntry, 'at' | 'result' | 'error' | 'isOutcomeUnknown'> & {
   purge: PurgeRequest;

@@ -7,7 +7,7 @@ import { navigationRequested } from '../../store/navigation/navigationRequestSli
 import { purgeLinesAdded } from '../../store/purge/purgeDraftsSlice';
 import { selectConnectionZones } from '../../store/zones/zoneSelectors';
 import type { DiagnosticGroup } from './editor/diagnosticGroups';
-import { getTextFixes, type Fix } from './editor/textFixes';
+import { createKeepHostnameFix, getTextFixes, type Fix } from './editor/textFixes';
 import type { PurgeEditor } from './editor/usePurgeEditor';
 import type { OpenStep } from './flow/usePurgeFlow';
 import { PURGE_PERMISSION } from './purgeChange';
@@ -62,13 +62,14 @@ export function useCacheTabFixes(
       const isDisabled = blocker !== null || editor.errorEntries.length > 1;
       return [{ label, isDisabled, onPress: confirmFirstTargets }];
     }
-    const textFixes = getTextFixes(group, editor);
     const otherZone =
       code === 'foreignHost' ? findZoneForHostname(zones, entries[0].hostname ?? '') : undefined;
     if (otherZone === undefined) {
-      return textFixes;
+      return getTextFixes(group, editor);
     }
-    const label = t('fixes.openZone', { zoneName: otherZone.displayName });
-    return [{ label, onPress: () => moveToZone(group, otherZone) }, ...textFixes];
+    return [
+      { label: t('fixes.openZone'), onPress: () => moveToZone(group, otherZone) },
+      createKeepHostnameFix(group, editor),
+    ];
   };
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, type Control } from 'react-hook-form';
+import { ScrollView } from 'react-native';
 
 import { Button, RowGroup, Sheet, Text, ValueRow, VStack } from '../../../components';
 import { FormChips, FormSelect, FormSwitchRow, FormTextField } from '../../../containers';
@@ -20,7 +21,13 @@ const DEVICE_TYPE_OPTIONS = optionsSchema.shape.deviceType.options.map(value => 
 }));
 const VARIANT_COUNTRY_OPTIONS = [{ value: '', label: tCommon('notSet') }, ...COUNTRY_OPTIONS];
 
-function VariantFields({ control }: { control: Control<OptionsValues> }): ReactElement {
+function VariantFields({
+  control,
+  onTextFieldFocus,
+}: {
+  control: Control<OptionsValues>;
+  onTextFieldFocus: () => void;
+}): ReactElement {
   return (
     <>
       <VStack gap="xxs">
@@ -48,6 +55,7 @@ function VariantFields({ control }: { control: Control<OptionsValues> }): ReactE
         name="language"
         label={t('options.language')}
         placeholder={t('options.languagePlaceholder')}
+        onFocus={onTextFieldFocus}
       />
       <FormTextField
         control={control}
@@ -56,6 +64,7 @@ function VariantFields({ control }: { control: Control<OptionsValues> }): ReactE
         hint={t('options.originHint')}
         inputMode="url"
         maxLength={MAX_ORIGIN_LENGTH}
+        onFocus={onTextFieldFocus}
       />
     </>
   );
@@ -65,6 +74,8 @@ function VariantFields({ control }: { control: Control<OptionsValues> }): ReactE
 export function OptionsRow({ editor }: { editor: PurgeEditor }): ReactElement {
   const { options } = editor.draft;
   const [isOpen, setIsOpen] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasFocusedTextField = useRef(false);
   const form = useForm<OptionsValues>({
     resolver: zodResolver(optionsSchema),
     mode: 'onBlur',
@@ -74,6 +85,14 @@ export function OptionsRow({ editor }: { editor: PurgeEditor }): ReactElement {
     editor.updateDraft({ options: toPurgeOptions(values) });
     setIsOpen(false);
   });
+
+  // The keyboard shortens the sheet, whose last controls are the text fields.
+  function revealTextFields(): void {
+    if (hasFocusedTextField.current) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <FormProvider {...form}>
       <ValueRow
@@ -81,24 +100,42 @@ export function OptionsRow({ editor }: { editor: PurgeEditor }): ReactElement {
         value={formatPurgeOptions(options) || t('options.standard')}
         onPress={() => {
           form.reset(toOptionsValues(options));
+          hasFocusedTextField.current = false;
           setIsOpen(true);
         }}
       />
       <Sheet
         isVisible={isOpen}
+        isScrollable={false}
         title={t('options.title')}
         onClose={() => void applyOptions()}
         footer={<Button label={tCommon('done')} onPress={() => void applyOptions()} />}
       >
-        <RowGroup>
-          <FormSwitchRow
-            control={form.control}
-            name="isInvalidation"
-            title={t('options.invalidation')}
-            subtitle={t('options.invalidationHint')}
-          />
-        </RowGroup>
-        {editor.mode === 'files' && <VariantFields control={form.control} />}
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          onLayout={revealTextFields}
+        >
+          <VStack>
+            <RowGroup>
+              <FormSwitchRow
+                control={form.control}
+                name="isInvalidation"
+                title={t('options.invalidation')}
+                subtitle={t('options.invalidationHint')}
+              />
+            </RowGroup>
+            {editor.mode === 'files' && (
+              <VariantFields
+                control={form.control}
+                onTextFieldFocus={() => {
+                  hasFocusedTextField.current = true;
+                }}
+              />
+            )}
+          </VStack>
+        </ScrollView>
       </Sheet>
     </FormProvider>
   );

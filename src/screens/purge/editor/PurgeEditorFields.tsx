@@ -62,7 +62,7 @@ function TargetFields({
     <DiagnosticList
       editor={editor}
       entries={editor.entries.filter(
-        ({ lineNumber }) => isLongList || lineNumber !== incompleteLineNumber,
+        ({ code, lineNumber }) => code === 'tooManyTargets' || lineNumber !== incompleteLineNumber,
       )}
       getFixes={getFixes}
     />

@@ -44,6 +44,7 @@ export function TargetInput({
   const { clipboard } = useServices();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [clearedText, setClearedText] = useState('');
   const { inputText } = editor.draft;
   const targetCount = editor.request.targets.length;
   const showsRows = !isFocused && editor.entries.length > 0;
@@ -53,7 +54,13 @@ export function TargetInput({
       showToast(t('editor.inputTooLarge'), 'failure');
     } else {
       editor.updateDraft({ inputText: text });
+      setClearedText('');
     }
+  }
+
+  function clearText(): void {
+    setInputText('');
+    setClearedText(inputText);
   }
 
   function appendPastedText(text: string): void {
@@ -80,8 +87,9 @@ export function TargetInput({
             max: MAX_PURGE_TARGET_COUNT,
           })}
         </Text>
-        {inputText !== '' && (
-          <TextButton label={t('editor.clear')} onPress={() => setInputText('')} />
+        {inputText !== '' && <TextButton label={t('editor.clear')} onPress={clearText} />}
+        {inputText === '' && clearedText !== '' && (
+          <TextButton label={t('editor.undoClear')} onPress={() => setInputText(clearedText)} />
         )}
       </HStack>
       <Text variant="secondary" color="textMuted" style={styles.explanation}>

@@ -8,8 +8,18 @@ const t = getTranslator('purge');
 
 export type Fix = Pick<TextButtonProps, 'label' | 'onPress' | 'isDisabled'>;
 
-/** Returns the fix for `group` that changes only the draft of `editor`. */
-export function getTextFixes({ code, entries }: DiagnosticGroup, editor: PurgeEditor): Fix[] {
+export function createKeepHostnameFix({ entries }: DiagnosticGroup, editor: PurgeEditor): Fix {
+  const allowedHostnames = editor.draft.allowedHostnames.concat(entries[0].hostname ?? []);
+  return {
+    label: t('fixes.keepHostname'),
+    onPress: () => editor.updateDraft({ allowedHostnames }),
+  };
+}
+
+/** Returns the fixes for `group` that change only the draft of `editor`. */
+export function getTextFixes(group: DiagnosticGroup, editor: PurgeEditor): Fix[] {
+  const { code, entries } = group;
+  const removeFix: Fix = { label: t('fixes.remove'), onPress: () => editor.editEntries(entries) };
   const applySuggestions = (): void => editor.editEntries(entries, entry => entry.suggestion);
   switch (code) {
     case 'inputTooLarge':
@@ -17,18 +27,13 @@ export function getTextFixes({ code, entries }: DiagnosticGroup, editor: PurgeEd
     case 'tooManyTargets':
     case 'wholeSite':
       return [];
-    case 'foreignHost': {
-      const allowedHostnames = editor.draft.allowedHostnames.concat(entries[0].hostname ?? []);
-      return [
-        { label: t('fixes.keepHostname'), onPress: () => editor.updateDraft({ allowedHostnames }) },
-        { label: t('fixes.remove'), onPress: () => editor.editEntries(entries) },
-      ];
-    }
+    case 'foreignHost':
+      return [createKeepHostnameFix(group, editor), removeFix];
     case 'wildcard':
     case 'prefixWithQuery':
       return editor.mode === 'prefixes'
         ? [{ label: t('fixes.usePrefix'), onPress: applySuggestions }]
-        : [{ label: t('fixes.remove'), onPress: () => editor.editEntries(entries) }];
+        : [removeFix];
     case 'tagWithSpace':
       return [{ label: t('fixes.split'), onPress: applySuggestions }];
     case 'ambiguousName':
@@ -46,6 +51,6 @@ export function getTextFixes({ code, entries }: DiagnosticGroup, editor: PurgeEd
       return [{ label: t('fixes.cleanUp'), onPress: keepOnlyTargets }];
     }
     default:
-      return [{ label: t('fixes.remove'), onPress: () => editor.editEntries(entries) }];
+      return [removeFix];
   }
 }

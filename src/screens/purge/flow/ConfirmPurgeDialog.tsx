@@ -1,8 +1,8 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
 
-import { Banner, ConfirmDialog, Text } from '../../../components';
-import { AccountNote, ChangeErrorBanner, RateLimitBanner } from '../../../containers';
+import { Banner, ConfirmDialog } from '../../../components';
+import { AccountNote, RateLimitBanner } from '../../../containers';
 import type { ProviderError } from '../../../core/errors/providerError';
 import { formatHostname } from '../../../core/network/hostname';
 import { findDnsWarning, type ZoneDns } from '../../../core/purge/proxyStatus';
@@ -18,6 +18,7 @@ import { formatPurgeAction } from '../presentation';
 import { createPurgeChange, PURGE_PERMISSION } from '../purgeChange';
 import { useCacheConditions } from '../useCacheConditions';
 import { CachedShareCard } from './CachedShareCard';
+import { PurgeErrorBanner } from './PurgeErrorBanner';
 import type { PurgeSheetProps } from './purgeSheetProps';
 import { RequestDetails } from './RequestDetails';
 
@@ -83,12 +84,7 @@ export function ConfirmPurgeDialog({
       onConfirm={() => void sendPurge()}
     >
       {isSending && <RateLimitBanner />}
-      {error && <ChangeErrorBanner error={error} permission={PURGE_PERMISSION} />}
-      {error?.isOutcomeUnknown && (
-        <Text variant="secondary" color="textMuted">
-          {t('confirm.safeToRepeat')}
-        </Text>
-      )}
+      {error && <PurgeErrorBanner error={error} />}
       <AccountNote scope={scope} />
       {[...listTargetWarnings(request, zoneDns), ...warnings].map(warning => (
         <Banner key={warning} tone="warning" message={warning} />

@@ -7,7 +7,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import {
-  Banner,
   Button,
   HStack,
   IconTile,
@@ -17,7 +16,7 @@ import {
   Text,
   VStack,
 } from '../../../components';
-import { ChangeErrorBanner, ScopedChangeButton } from '../../../containers';
+import { ScopedChangeButton } from '../../../containers';
 import { useZoneScope } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatRecentTime, joinDetails } from '../../../i18n/format';
@@ -29,6 +28,7 @@ import {
 } from '../presentation';
 import { PURGE_PERMISSION } from '../purgeChange';
 import { useIsPurgeSaved } from '../saved/useSavedPurges';
+import { PurgeErrorBanner } from './PurgeErrorBanner';
 import type { PurgeSheetProps } from './purgeSheetProps';
 import { RequestDetails } from './RequestDetails';
 
@@ -129,10 +129,7 @@ export function PurgeResultSheet({
           </Text>
         </VStack>
       </VStack>
-      {error && <ChangeErrorBanner error={error} permission={PURGE_PERMISSION} />}
-      {status === 'unknown' && !error && (
-        <Banner tone="warning" message={t('result.interrupted')} />
-      )}
+      {attempt.result === 'failure' && <PurgeErrorBanner error={error} />}
       {status === 'accepted' && (
         <RowGroup>
           <ListRow

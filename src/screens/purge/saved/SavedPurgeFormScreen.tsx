@@ -109,7 +109,10 @@ function SavedPurgeForm({
         />
       }
     >
-      <SavedPurgeNameField form={nameForm} />
+      <SavedPurgeNameField
+        form={nameForm}
+        hint={t('saved.zoneHint', { zoneName: zone.displayName })}
+      />
       <PurgeEditorFields editor={editor} getFixes={getTextFixes} />
       <PurgeSettingRows editor={editor} />
       <RemoveRow name={savedPurge.name} onRemove={removePurge} />
