@@ -1,6 +1,9 @@
 import { grantPermissions } from '../../dev/server/state/tokens';
+import { ProviderRequestError } from '../../src/core/errors/providerError';
 import { executeChange } from '../../src/store/changes/executeChange';
 import { selectChangeBlocker } from '../../src/store/changes/selectChangeBlocker';
+import { selectRateLimitRetry } from '../../src/store/connectivity/connectivitySlice';
+import { selectPermissionState } from '../../src/store/permissions/permissionSelectors';
 import {
   overrideInferredDenial,
   recheckPermissions,
@@ -60,6 +63,72 @@ test('does not store a sensitive value', async () => {
   });
 
   expect(getStoredText(session)).not.toContain('sensitive-value');
+});
+
+test.each([
+  ['a sensitive field', { fieldChanges: [{ label: 'Value', isSensitive: true }] }],
+  ['hasSensitiveValue', { hasSensitiveValue: true }],
+])('does not store the provider message of a change with %s', async (_, overrides) => {
+  const session = await createSession(provider);
+  const error = { kind: 'rejected', message: 'Invalid value "sensitive-value"' };
+
+  const outcome = await sendChange(session, {
+    ...overrides,
+    sendRequest: () => Promise.reject(new ProviderRequestError(error)),
+  });
+
+  expect(outcome.error).toEqual(error);
+  expect(getStoredText(session)).not.toContain('sensitive-value');
+});
+
+test('a denied read after an accepted write does not deny the write permission', async () => {
+  const session = await createSession(provider);
+
+  const outcome = await sendChange(session, {
+    async sendRequest(client) {
+      await client.post(`/zones/${session.scope.zoneId}/purge_cache`, { tags: ['home'] });
+      throw new ProviderRequestError({ kind: 'permissionDenied' });
+    },
+  });
+
+  expect(outcome.error.isOutcomeUnknown).toBe(true);
+  expect(getBlocker(session)).toBeNull();
+});
+
+test('a change that sends no write does not grant the write permission', async () => {
+  const session = await createSession(provider, { tokenName: 'noPermissionInfo' });
+
+  await sendChange(session, {
+    sendRequest: client => client.get(`/zones/${session.scope.zoneId}`),
+  });
+
+  expect(
+    selectPermissionState(session.store.getState(), session.scope, 'cachePurge.edit').status,
+  ).toBe('unknown');
+});
+
+test('reports a rate limit until the last of two concurrent retries has settled', async () => {
+  const session = await createSession(provider);
+  const sleepResolvers = [];
+  const backoffStart = new Promise(resolveBackoffStart => {
+    session.services.clock.sleep = () =>
+      new Promise(resolve => {
+        if (sleepResolvers.push(resolve) === 2) {
+          resolveBackoffStart();
+        }
+      });
+  });
+  provider.injectFault({ type: 'rateLimited', count: 2 });
+  const outcomes = [sendChange(session), sendChange(session)];
+  await backoffStart;
+
+  sleepResolvers[0]();
+  await Promise.race(outcomes);
+  expect(selectRateLimitRetry(session.store.getState())).toMatchObject({ retryNumber: 1 });
+
+  sleepResolvers[1]();
+  await Promise.all(outcomes);
+  expect(selectRateLimitRetry(session.store.getState())).toBeNull();
 });
 
 test('gives concurrent changes their own sequence numbers', async () => {

@@ -87,6 +87,9 @@ export function useFormSubmission<Values extends FieldValues, Result>({
       scope,
       permission,
       fieldChanges: getFieldChanges(values),
+      hasSensitiveValue: describeValues(values).some(
+        field => field.isSensitive && field.value !== '',
+      ),
       ...change,
     }));
   }

@@ -77,6 +77,7 @@ export const errors = {
     message: 'Nothing was sent. Free up space on this device and try again.',
   },
   unexpected: { title: 'Something went wrong', message: 'Try again.' },
+  reasonNotStored: 'The reason isn’t kept, because it could repeat a private value.',
   outcomeUnknown: {
     title: 'The change may have been applied',
     message: '{{cause}}. Check the result before you try again.',

@@ -19,6 +19,8 @@ export interface Change<Result = unknown> extends Pick<
   /** Imperative, so that it reads correctly for a failure too: "Block 203.0.113.7". */
   summary: string;
   fieldChanges?: FieldChange[];
+  /** The request holds a sensitive value, also where `fieldChanges` does not list it. */
+  hasSensitiveValue?: boolean;
   invalidates: readonly QueryReference[];
   sendRequest(client: ProviderClient): Promise<Result>;
   createUndo?(result: Result): UndoRecord | undefined;

@@ -3,7 +3,12 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { ActivityEntry } from '../../core/activity/activityEntry';
 import type { ChangeBlocker } from '../../core/change/changeAvailability';
 import { redactFieldChanges } from '../../core/change/fieldChanges';
-import { toProviderError, type ProviderErrorKind } from '../../core/errors/providerError';
+import {
+  toProviderError,
+  type ProviderError,
+  type ProviderErrorKind,
+} from '../../core/errors/providerError';
+import { getTranslator } from '../../i18n';
 import { entryAdded, entryUpdated, selectActivityEntries } from '../activity/activitySlice';
 import { writeActivityPage } from '../activity/activityStorage';
 import { loadActivity } from '../activity/loadActivity';
@@ -16,6 +21,8 @@ import type { AppThunk, RootState } from '../storeTypes';
 import { selectAccount, selectZone } from '../zones/zoneSelectors';
 import type { Change, ChangeOutcome } from './change';
 import { selectChangeBlocker } from './selectChangeBlocker';
+
+const t = getTranslator('errors');
 
 const BLOCKER_ERROR_KINDS: Record<ChangeBlocker, ProviderErrorKind> = {
   locked: 'changeBlocked',
@@ -47,6 +54,15 @@ function createPendingEntry(state: RootState, change: Change, currentTime: numbe
   };
 }
 
+/** The provider's message can quote the value that it rejects. */
+function redactError(
+  error: ProviderError,
+  { hasSensitiveValue, fieldChanges }: Change,
+): ProviderError {
+  const isSensitive = hasSensitiveValue || fieldChanges?.some(field => field.isSensitive);
+  return isSensitive && error.message ? { ...error, message: t('reasonNotStored') } : error;
+}
+
 function completeEntry<Result>(
   entry: ActivityEntry,
   change: Change<Result>,
@@ -58,7 +74,7 @@ function completeEntry<Result>(
   return {
     ...entry,
     result: 'failure',
-    error: outcome.error,
+    error: redactError(outcome.error, change),
     missingPermission: outcome.error.kind === 'permissionDenied' ? change.permission : undefined,
     isOutcomeUnknown: outcome.error.isOutcomeUnknown,
   };
@@ -80,14 +96,23 @@ function persistEntry(entry: ActivityEntry): AppThunk<Promise<boolean>> {
 function sendChange<Result>(change: Change<Result>): AppThunk<Promise<ChangeOutcome<Result>>> {
   return async dispatch => {
     const { scope, permission, invalidates } = change;
-    const { client, isTokenCurrent } = dispatch(createConnectionClient(scope.connectionId));
+    const { client, isTokenCurrent, hasWritten } = dispatch(
+      createConnectionClient(scope.connectionId),
+    );
     let outcome: ChangeOutcome<Result>;
     try {
       outcome = { status: 'success', result: await change.sendRequest(client) };
-    } catch (error) {
-      outcome = { status: 'failure', error: toProviderError(error) };
+    } catch (caughtError) {
+      const error = toProviderError(caughtError);
+      // An accepted write proves `permission`, so a later denial concerns another one.
+      const isOtherDenial = error.kind === 'permissionDenied' && hasWritten();
+      outcome = {
+        status: 'failure',
+        error: isOtherDenial ? { ...error, kind: 'unauthorized', isOutcomeUnknown: true } : error,
+      };
     }
-    if (isTokenCurrent()) {
+    // A change that succeeds without a write proves only read access.
+    if (isTokenCurrent() && (outcome.status === 'failure' || hasWritten())) {
       dispatch(
         recordPermissionOutcome(
           scope,

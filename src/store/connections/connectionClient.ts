@@ -1,9 +1,15 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import type { TokenStatus } from '../../core/connection/connection';
 import type { ProviderErrorKind } from '../../core/errors/providerError';
 import { createProviderClient, type ProviderClient } from '../../services/provider/client';
 import type { ProviderClientOptions } from '../../services/provider/client/sendRequest';
 import { getVerifyPath } from '../../services/provider/client/tokenVerification';
-import { rateLimitRetryChanged, reachabilityChanged } from '../connectivity/connectivitySlice';
+import {
+  rateLimitRetryEnded,
+  rateLimitRetryStarted,
+  reachabilityChanged,
+} from '../connectivity/connectivitySlice';
 import type { AppThunk } from '../storeTypes';
 import { selectConnection, tokenStatusChanged } from './connectionsSlice';
 
@@ -16,6 +22,8 @@ export interface ConnectionClient {
   client: ProviderClient;
   /** `false` once the connection is removed or its token is replaced; discard the response then. */
   isTokenCurrent: () => boolean;
+  /** Whether the provider has accepted a write of `client`. */
+  hasWritten: () => boolean;
 }
 
 const TOKEN_STATUS_BY_ERROR_KIND: Partial<Record<ProviderErrorKind, TokenStatus>> = {
@@ -33,7 +41,11 @@ export function createStoreClient(credentialOptions: CredentialOptions): AppThun
       timeoutMs: services.requestTimeoutMs,
       clock: services.clock,
       isNetworkAvailable: () => getState().connectivity.isNetworkAvailable,
-      onRateLimitRetry: retry => dispatch(rateLimitRetryChanged(retry)),
+      onRateLimitRetry(retry) {
+        const retryId = nanoid();
+        dispatch(rateLimitRetryStarted({ ...retry, retryId }));
+        return () => dispatch(rateLimitRetryEnded(retryId));
+      },
       onReachabilityChange(isReachable) {
         if (getState().connectivity.isProviderReachable !== isReachable) {
           dispatch(reachabilityChanged(isReachable));
@@ -52,6 +64,7 @@ export function createConnectionClient(
     const isTokenCurrent = (): boolean =>
       connection !== undefined &&
       selectConnection(getState(), connectionId)?.tokenRef === connection.tokenRef;
+    let hasWritten = false;
 
     const client = dispatch(
       createStoreClient({
@@ -59,7 +72,8 @@ export function createConnectionClient(
         verifyPath: connection ? getVerifyPath(connection) : null,
         getToken: async () =>
           connection ? services.tokenStorage.getToken(connection.tokenRef) : null,
-        onRequestSettled(errorKind) {
+        onRequestSettled(errorKind, isWrite) {
+          hasWritten ||= isWrite && errorKind === null;
           const tokenStatus = errorKind === null ? 'active' : TOKEN_STATUS_BY_ERROR_KIND[errorKind];
           const storedStatus = selectConnection(getState(), connectionId)?.tokenStatus;
           if (tokenStatus !== undefined && tokenStatus !== storedStatus && isTokenCurrent()) {
@@ -68,6 +82,6 @@ export function createConnectionClient(
         },
       }),
     );
-    return { client, isTokenCurrent };
+    return { client, isTokenCurrent, hasWritten: () => hasWritten };
   };
 }

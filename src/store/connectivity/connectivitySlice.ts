@@ -2,17 +2,22 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RateLimitRetry } from '../../services/provider/client/sendRequest';
 
+interface PendingRetry extends RateLimitRetry {
+  retryId: string;
+}
+
 interface ConnectivityState {
   isNetworkAvailable: boolean;
   /** `false` from a timeout or a failed connection until the next response. */
   isProviderReachable: boolean;
-  rateLimitRetry: RateLimitRetry | null;
+  /** Oldest first. Concurrent requests back off independently. */
+  rateLimitRetries: PendingRetry[];
 }
 
 const initialState: ConnectivityState = {
   isNetworkAvailable: true,
   isProviderReachable: true,
-  rateLimitRetry: null,
+  rateLimitRetries: [],
 };
 
 export const connectivitySlice = createSlice({
@@ -25,16 +30,19 @@ export const connectivitySlice = createSlice({
     reachabilityChanged(state, { payload }: PayloadAction<boolean>) {
       state.isProviderReachable = payload;
     },
-    rateLimitRetryChanged(state, { payload }: PayloadAction<RateLimitRetry | null>) {
-      state.rateLimitRetry = payload;
+    rateLimitRetryStarted(state, { payload }: PayloadAction<PendingRetry>) {
+      state.rateLimitRetries.push(payload);
+    },
+    rateLimitRetryEnded(state, { payload: retryId }: PayloadAction<string>) {
+      state.rateLimitRetries = state.rateLimitRetries.filter(retry => retry.retryId !== retryId);
     },
   },
   selectors: {
     selectIsOffline: state => !state.isNetworkAvailable || !state.isProviderReachable,
-    selectRateLimitRetry: state => state.rateLimitRetry,
+    selectRateLimitRetry: state => state.rateLimitRetries.at(-1) ?? null,
   },
 });
 
-export const { networkChanged, rateLimitRetryChanged, reachabilityChanged } =
+export const { networkChanged, rateLimitRetryEnded, rateLimitRetryStarted, reachabilityChanged } =
   connectivitySlice.actions;
 export const { selectIsOffline, selectRateLimitRetry } = connectivitySlice.selectors;

@@ -34,9 +34,9 @@ export interface ProviderClientOptions {
   getToken: () => Promise<string | null>;
   isNetworkAvailable: () => boolean;
   onReachabilityChange?: (isReachable: boolean) => void;
-  /** Called with `null` when the request stops retrying. */
-  onRateLimitRetry?: (retry: RateLimitRetry | null) => void;
-  onRequestSettled?: (errorKind: ProviderErrorKind | null) => void;
+  /** Returns a function to call when the retried request has settled. */
+  onRateLimitRetry?: (retry: RateLimitRetry) => () => void;
+  onRequestSettled?: (errorKind: ProviderErrorKind | null, isWrite: boolean) => void;
 }
 
 async function sendOnce(
@@ -79,12 +79,12 @@ async function sendWithBackoff(
   if (!isRetryable || delayMs === undefined || outlastsSchedule) {
     throw new ProviderRequestError(error);
   }
-  options.onRateLimitRetry?.({ retryNumber: retryCount + 1, delayMs });
+  const endRetry = options.onRateLimitRetry?.({ retryNumber: retryCount + 1, delayMs });
   try {
     await options.clock.sleep(delayMs);
     return await sendWithBackoff(request, options, retryCount + 1);
   } finally {
-    options.onRateLimitRetry?.(null);
+    endRetry?.();
   }
 }
 
@@ -111,15 +111,15 @@ export async function sendRequest(
   request: ProviderRequest,
   options: ProviderClientOptions,
 ): Promise<unknown> {
+  const isWrite = request.method !== 'GET' && request.responseFormat !== 'graphql';
   try {
     const body = await sendWithBackoff(request, options);
-    options.onRequestSettled?.(null);
+    options.onRequestSettled?.(null, isWrite);
     return body;
   } catch (caughtError) {
     const error = toProviderError(caughtError);
     const kind = error.kind === 'unauthorized' ? await diagnoseUnauthorized(options) : error.kind;
-    const isWrite = request.method !== 'GET' && request.responseFormat !== 'graphql';
-    options.onRequestSettled?.(kind);
+    options.onRequestSettled?.(kind, isWrite);
     throw new ProviderRequestError({
       ...error,
       kind,
