@@ -49,6 +49,17 @@ export function describeAlerts(provider: FakeProvider) {
     ]);
   });
 
+  test('fills a pool filter from the account', async () => {
+    await renderWorkspaceItem(provider, 'notification-policies');
+
+    await press('Add alert');
+    await select('Event', 'Load Balancing Health Alert');
+    await press('Next');
+    await press(/^Pools, /);
+
+    expect(await screen.findByRole('checkbox', { name: 'web-europe' })).toBeOnTheScreen();
+  });
+
   test('keeps webhooks, filters and unknown fields in an edit', async () => {
     skipContractCheck();
     alertPolicies.get(provider.state, ACCOUNT_IDS.studio)[0].future_field = 1;

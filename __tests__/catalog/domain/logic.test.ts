@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 
 import { registrationUpdateState } from '../../../dev/server/routes/domain/registrations';
+import { zones } from '../../../dev/server/state/zones';
 import { getWriteRequests } from '../../../dev/server/writeRequests';
 import { buildAutoRenewConfirmation } from '../../../src/catalog/domain/registrations/changes';
 import { searchCatalog } from '../../../src/catalog/searchCatalog';
 import { normalizeEmailAddress, parseLocalPart } from '../../../src/core/network/emailAddress';
 import { parseZoneName } from '../../../src/core/zone/parseZoneName';
+import { deleteZone } from '../../../src/services/provider/zoneLifecycle';
 import { executeChange } from '../../../src/store/changes/executeChange';
+import { createConnectionClient } from '../../../src/store/connections/connectionClient';
 import { setUpFakeProvider } from '../../support/fakeProvider';
 import { createSession } from '../../support/testStore';
 
@@ -87,4 +90,18 @@ test.each([
       .slice(0, 3)
       .map(({ key }) => key),
   ).toContain(itemKey);
+});
+
+test.each([
+  [true, 'fulfilled'],
+  [false, 'rejected'],
+])('settles a zone deletion whose response is lost (applied: %s)', async (isApplied, expected) => {
+  const { store, scope } = await createSession(provider);
+  const { client } = store.dispatch(createConnectionClient(scope.connectionId));
+  provider.injectFault({ type: 'droppedConnection', method: 'DELETE' });
+  zones.get(provider.state, scope.accountId).splice(0, isApplied ? 1 : 0);
+
+  const [{ status }] = await Promise.allSettled([deleteZone(client, scope.zoneId)]);
+
+  expect(status).toBe(expected);
 });

@@ -1,7 +1,8 @@
 import type { DnsRecordInput } from '../../core/dns/dnsRecord';
+import { toProviderError } from '../../core/errors/providerError';
 import type { Zone } from '../../core/zone/zone';
-import { encodePath, type ProviderClient } from './client';
-import { toZone } from './zones';
+import { encodePath, listAllPages, type ProviderClient } from './client';
+import { toZone, type ZoneResponse } from './zones';
 
 export interface ScannedRecord extends DnsRecordInput {
   id: string;
@@ -24,8 +25,26 @@ export function setZonePaused(
   return client.patch(encodePath`/zones/${zoneId}`, { paused });
 }
 
-export function deleteZone(client: ProviderClient, zoneId: string): Promise<unknown> {
-  return client.delete(encodePath`/zones/${zoneId}`);
+/** Resolves `false` when the zones cannot be listed. */
+async function isZoneAbsent(client: ProviderClient, zoneId: string): Promise<boolean> {
+  const [zones] = await Promise.allSettled([
+    listAllPages<ZoneResponse>(client, '/zones', { pageSize: 50 }),
+  ]);
+  return zones.status === 'fulfilled' && zones.value.every(({ id }) => id !== zoneId);
+}
+
+/**
+ * After a lost response, the zone list decides the outcome. Reporting a failure for a deleted zone
+ * would leave its screen open, showing another zone.
+ */
+export async function deleteZone(client: ProviderClient, zoneId: string): Promise<void> {
+  try {
+    await client.delete(encodePath`/zones/${zoneId}`);
+  } catch (error) {
+    if (!toProviderError(error).isOutcomeUnknown || !(await isZoneAbsent(client, zoneId))) {
+      throw error;
+    }
+  }
 }
 
 /** The scan is asynchronous, and adds no record until `reviewScannedRecords` accepts it. */

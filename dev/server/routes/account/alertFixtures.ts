@@ -51,6 +51,14 @@ export const ALERT_TYPES_BY_PRODUCT: Record<string, AlertTypeFixture[]> = {
       description: 'A certificate is issued, renewed or fails to validate.',
     },
   ],
+  'Load Balancing': [
+    {
+      type: 'load_balancing_health_alert',
+      display_name: 'Load Balancing Health Alert',
+      description: 'A pool or one of its origins changes health.',
+      filter_options: [{ Key: 'pool_id', Range: '1-n', AvailableValues: null }],
+    },
+  ],
   'Health Checks': [
     {
       type: 'health_check_status_notification',

@@ -2,9 +2,8 @@ import Power from 'lucide-react-native/icons/power';
 import PowerOff from 'lucide-react-native/icons/power-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Banner, Button, RowGroup, VStack } from '../../../components';
 import { ChangeSection, type ChangeConfirmation } from '../../../containers';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import type { TokenProtection } from '../../../core/token/tokenProtection';
@@ -16,7 +15,7 @@ import {
   type ApiToken,
 } from '../../../services/provider/apiTokens';
 import type { Change } from '../../../store/changes/change';
-import { ConfirmationRow, DeleteResourceRow, SecretValue } from '../../shared';
+import { ConfirmationRow, DeleteResourceRow } from '../../shared';
 import { getApiTokenName } from './presentation';
 import { apiTokenQueries, type TokenKind } from './queries';
 
@@ -29,6 +28,7 @@ interface ApiTokenActionsProps {
   kind: TokenKind;
   token: ApiToken;
   protection: TokenProtection | null;
+  onRotated: (secret: string) => void;
 }
 
 export function ApiTokenActions({
@@ -36,8 +36,8 @@ export function ApiTokenActions({
   kind,
   token,
   protection,
+  onRotated,
 }: ApiTokenActionsProps): ReactElement {
-  const [secret, setSecret] = useState<string | null>(null);
   const owner = { kind, accountId: scope.accountId };
   const name = getApiTokenName(token);
   const isDisabled = token.status === 'disabled';
@@ -66,19 +66,6 @@ export function ApiTokenActions({
     };
   }
 
-  // The secret replaces the actions, so that it appears where the user has just tapped.
-  if (secret !== null) {
-    return (
-      <VStack gap="sm">
-        <Banner isAlert tone="warning" message={t('secret.warning')} />
-        <RowGroup>
-          <SecretValue label={t('secret.label')} value={secret} />
-        </RowGroup>
-        <Button label={t('secret.dismiss')} variant="secondary" onPress={() => setSecret(null)} />
-      </VStack>
-    );
-  }
-
   return (
     <ChangeSection>
       {token.status !== 'expired' && (
@@ -93,7 +80,7 @@ export function ApiTokenActions({
         confirmation={buildConfirmation<string>(
           'rotate',
           client => rotateApiToken(client, owner, token.id),
-          setSecret,
+          onRotated,
         )}
         disabledReason={disabledReason}
       />

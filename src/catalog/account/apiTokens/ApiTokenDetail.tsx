@@ -1,14 +1,14 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { ResourceHeading, RowGroup, Section, ValueRow } from '../../../components';
+import { Button, ResourceHeading, RowGroup, Screen, Section, ValueRow } from '../../../components';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { getTokenProtection } from '../../../core/token/tokenProtection';
 import { useAppSelector, useProviderQuery, useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDate, formatList, joinDetails } from '../../../i18n/format';
 import type { ApiToken } from '../../../services/provider/apiTokens';
-import { formatDaysLeft, ResourceDetail } from '../../shared';
+import { formatDaysLeft, ResourceDetail, SecretValue } from '../../shared';
 import { ApiTokenActions } from './ApiTokenActions';
 import { describeApiTokenStatus, formatApiTokenUse, getApiTokenName } from './presentation';
 import { apiTokenQueries, type TokenKind } from './queries';
@@ -59,13 +59,31 @@ export function ApiTokenDetail({ scope, kind, tokenId }: ApiTokenDetailProps): R
   const protection = useAppSelector(state =>
     getTokenProtection(state.connections.items, kind, tokenId),
   );
+  const query = useProviderQuery(apiTokenQueries[kind], scope);
+  const [secret, setSecret] = useState<string | null>(null);
+  const findToken = (tokens: ApiToken[] = []): ApiToken | undefined =>
+    tokens.find(({ id }) => id === tokenId);
   useScreenTitle(t('detailTitle'));
+
+  // The secret replaces the page, so that it cannot be missed below the fold.
+  if (secret !== null) {
+    return (
+      <Screen footer={<Button label={t('secret.dismiss')} onPress={() => setSecret(null)} />}>
+        <ResourceHeading
+          icon={KeyRound}
+          title={getApiTokenName(findToken(query.data) ?? { id: tokenId })}
+          explanation={t('secret.warning')}
+          explanationTone="warning"
+        />
+        <RowGroup>
+          <SecretValue label={t('secret.label')} value={secret} />
+        </RowGroup>
+      </Screen>
+    );
+  }
+
   return (
-    <ResourceDetail
-      scope={scope}
-      query={useProviderQuery(apiTokenQueries[kind], scope)}
-      selectResource={tokens => tokens.find(({ id }) => id === tokenId)}
-    >
+    <ResourceDetail scope={scope} query={query} selectResource={findToken}>
       {token => {
         const status = describeApiTokenStatus(token, protection);
         return (
@@ -87,7 +105,13 @@ export function ApiTokenDetail({ scope, kind, tokenId }: ApiTokenDetailProps): R
               </Section>
             )}
             <TokenRestrictions token={token} />
-            <ApiTokenActions scope={scope} kind={kind} token={token} protection={protection} />
+            <ApiTokenActions
+              scope={scope}
+              kind={kind}
+              token={token}
+              protection={protection}
+              onRotated={setSecret}
+            />
           </>
         );
       }}

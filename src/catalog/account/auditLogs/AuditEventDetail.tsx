@@ -16,6 +16,7 @@ import type { AuditEvent } from '../../../services/provider/auditLogs';
 import { definePage } from '../../shared';
 import {
   describeResult,
+  formatActionName,
   formatActor,
   formatActorContext,
   formatAuditSentence,
@@ -60,10 +61,10 @@ function AuditEventDetail({
       <ResourceHeading
         icon={getActionIcon(event)}
         iconTone={hasFailed(event) ? 'danger' : 'accent'}
-        title={formatAuditSentence(event)}
+        title={formatActionName(event)}
         status={result}
         caption={formatDateTime(action?.time)}
-        explanation={result.explanation}
+        explanation={[`${formatAuditSentence(event)}.`, result.explanation].join(' ').trim()}
       />
       <EventSection
         title={t('sections.actor')}

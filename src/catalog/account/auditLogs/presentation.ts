@@ -94,13 +94,14 @@ export function formatActor({ actor }: AuditEvent): string {
   );
 }
 
+export function formatActionName({ action, resource }: AuditEvent): string {
+  return formatIdentifier(action?.description || [action?.type, resource?.type].join(' '));
+}
+
 /** Turns a description such as "Create DNS Record" into "ops@example.com created a DNS record". */
 export function formatAuditSentence(event: AuditEvent): string {
-  const { action, resource } = event;
   const actor = formatActor(event);
-  const description = formatIdentifier(
-    action?.description || [action?.type, resource?.type].join(' '),
-  );
+  const description = formatActionName(event);
   const [firstWord, ...objectWords] = description.toLowerCase().split(/\s+/);
   const verb = VERBS.find(knownVerb => knownVerb === firstWord);
   if (verb === undefined || objectWords.length === 0) {

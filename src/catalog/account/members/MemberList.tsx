@@ -1,11 +1,12 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../../components';
+import { ListRow, type Status } from '../../../components';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
+import type { Member } from '../../../services/provider/members';
 import { ResourceList, sortByStatus, sortByText, useOpenPage } from '../../shared';
 import { memberDetailPage } from './MemberDetail';
 import { memberFormPage } from './MemberForm';
@@ -18,6 +19,12 @@ const SORT_ORDERS = [
   sortByText(getMemberEmail, t('fields.email')),
   sortByStatus(describeMemberStatus),
 ];
+
+// An address needs the row's width, so only a member who is not simply active has a badge.
+function getRowStatus(member: Member): Status | undefined {
+  const status = describeMemberStatus(member);
+  return status.tone === 'success' ? undefined : status;
+}
 
 export function MemberList({ scope }: { scope: AccountScope }): ReactElement {
   const openPage = useOpenPage();
@@ -41,7 +48,7 @@ export function MemberList({ scope }: { scope: AccountScope }): ReactElement {
           title={getMemberEmail(member)}
           subtitle={formatMemberRoles(member)}
           maxLineCount={2}
-          status={describeMemberStatus(member)}
+          status={getRowStatus(member)}
           onPress={() => openPage(memberDetailPage, { scope, memberId: member.id })}
         />
       )}

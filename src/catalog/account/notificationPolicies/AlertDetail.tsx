@@ -6,8 +6,9 @@ import type { ReactElement } from 'react';
 
 import { ListRow, ResourceHeading, RowGroup, Section, ValueRow } from '../../../components';
 import type { AccountScope } from '../../../core/scope/providerScope';
-import { useAccountZones, useProviderQuery, useScreenTitle } from '../../../hooks';
+import { useProviderQuery, useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
+import type { AlertPolicy } from '../../../services/provider/notificationPolicies';
 import { definePage, RelatedSection, ResourceDetail, useOpenPage } from '../../shared';
 import { AlertActions } from './AlertActions';
 import { alertFormPage } from './AlertForm';
@@ -22,6 +23,7 @@ import {
 } from './presentation';
 import { alertPoliciesQuery, alertTypesQuery, sentAlertsQuery } from './queries';
 import { NEWEST_ALERT_FIRST, SentAlertRow } from './SentAlertList';
+import { useFilterResources } from './useFilterResources';
 
 const t = getTranslator('notificationPolicies');
 
@@ -29,16 +31,21 @@ const RECENT_ALERT_COUNT = 3;
 
 function AlertDetail({ scope, policyId }: { scope: AccountScope; policyId: string }): ReactElement {
   const openPage = useOpenPage();
-  const zones = useAccountZones(scope);
+  const policies = useProviderQuery(alertPoliciesQuery, scope);
   const types = useProviderQuery(alertTypesQuery, scope);
   const sentAlerts = useProviderQuery(sentAlertsQuery, scope);
+  const findPolicy = (list: AlertPolicy[] = []): AlertPolicy | undefined =>
+    list.find(({ id }) => id === policyId);
+  const resources = useFilterResources(scope, [
+    findAlertType(types.data, findPolicy(policies.data)?.alert_type),
+  ]);
   useScreenTitle(t('detailTitle'));
   return (
     <ResourceDetail
       scope={scope}
-      query={useProviderQuery(alertPoliciesQuery, scope)}
+      query={policies}
       otherQueries={[types, sentAlerts]}
-      selectResource={policies => policies.find(({ id }) => id === policyId)}
+      selectResource={findPolicy}
       getMainAction={policy => ({
         label: t('edit'),
         permission: 'notifications.edit',
@@ -62,7 +69,7 @@ function AlertDetail({ scope, policyId }: { scope: AccountScope; policyId: strin
             <Section title={t('sections.trigger')}>
               <RowGroup>
                 <ListRow title={formatAlertType(type)} subtitle={type.description} />
-                {describeFilters(omitEmptyFilters(policy.filters), type, zones).map(
+                {describeFilters(omitEmptyFilters(policy.filters), type, resources).map(
                   ({ label, value }) => (
                     <ValueRow key={label} label={label} value={value} />
                   ),

@@ -9,7 +9,7 @@ import {
 } from '../../../containers';
 import { splitLines } from '../../../core/purge/inputLines';
 import type { AccountScope } from '../../../core/scope/providerScope';
-import { useAccountZones, useProviderQuery, type QueryResult } from '../../../hooks';
+import { useProviderQuery, type QueryResult } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatList } from '../../../i18n/format';
 import {
@@ -29,6 +29,7 @@ import {
   listOtherRecipients,
 } from './presentation';
 import { alertPoliciesQuery, alertTypesQuery } from './queries';
+import { useFilterResources } from './useFilterResources';
 
 const t = getTranslator('notificationPolicies');
 const tCommon = getTranslator('common');
@@ -93,15 +94,18 @@ function createRecipientStep(otherRecipients: string[]): FormStep<AlertValues> {
 }
 
 function AlertForm({ scope, policy }: { scope: AccountScope; policy?: AlertPolicy }): ReactElement {
-  const zones = useAccountZones(scope);
   const types = useProviderQuery(alertTypesQuery, scope);
+  const resources = useFilterResources(
+    scope,
+    policy ? [findAlertType(types.data, policy.alert_type)] : types.data,
+  );
   const getType = (values: AlertValues): AlertType => findAlertType(types.data, values.type);
   const filterStep: FormStep<AlertValues> = {
     question: t('form.filterQuestion'),
     fieldNames: ['filters'],
     isRelevant: values => listSelectableFilters(getType(values)).length > 0,
     render: ({ control }, values) => (
-      <FilterFields control={control} type={getType(values)} zones={zones} />
+      <FilterFields control={control} type={getType(values)} resources={resources} />
     ),
   };
 
@@ -121,7 +125,7 @@ function AlertForm({ scope, policy }: { scope: AccountScope; policy?: AlertPolic
       describeValues={values => [
         { label: tCommon('name'), value: values.name },
         { label: t('sections.trigger'), value: formatAlertType(getType(values)) },
-        ...describeFilters(values.filters, getType(values), zones),
+        ...describeFilters(values.filters, getType(values), resources),
         { label: t('fields.emails'), value: formatList(splitLines(values.emails)) },
       ]}
       describeEffect={values => {

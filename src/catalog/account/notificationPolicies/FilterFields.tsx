@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { MultiSelectField, SelectField } from '../../../components';
-import type { Zone } from '../../../core/zone/zone';
 import { getTranslator } from '../../../i18n';
 import type { AlertType } from '../../../services/provider/notificationPolicies';
 import {
@@ -14,16 +13,17 @@ import {
   omitEmptyFilters,
 } from './filters';
 import type { AlertValues } from './formValues';
+import type { FilterResources } from './useFilterResources';
 
 const t = getTranslator('notificationPolicies');
 
 interface FilterFieldsProps {
   control: Control<AlertValues>;
   type: AlertType;
-  zones: readonly Zone[];
+  resources: FilterResources;
 }
 
-export function FilterFields({ control, type, zones }: FilterFieldsProps): ReactElement[] {
+export function FilterFields({ control, type, resources }: FilterFieldsProps): ReactElement[] {
   const { field, fieldState } = useController({ control, name: 'filters' });
 
   function setValues(key: string, values: string[]): void {
@@ -35,9 +35,10 @@ export function FilterFields({ control, type, zones }: FilterFieldsProps): React
     const key = filter.Key;
     const values = field.value[key] ?? [];
     const isRequired = isFilterRequired(filter);
-    const options = getFilterOptions(filter, zones);
+    const options = getFilterOptions(filter, resources);
     const fieldProps = {
       label: formatFilterKey(key),
+      hint: resources[key]?.hint,
       placeholder: isRequired ? undefined : t('anyValue'),
       error: isRequired && values.length === 0 ? fieldState.error?.message : undefined,
     };

@@ -1,6 +1,5 @@
 import type { Option } from '../../../components';
 import type { FieldValue } from '../../../core/change/fieldChanges';
-import type { Zone } from '../../../core/zone/zone';
 import { getTranslator } from '../../../i18n';
 import { formatList, formatUnknownValue } from '../../../i18n/format';
 import type {
@@ -8,6 +7,7 @@ import type {
   AlertFilters,
   AlertType,
 } from '../../../services/provider/notificationPolicies';
+import { RESOURCE_FILTER_KEYS, type FilterResources } from './useFilterResources';
 
 const t = getTranslator('notificationPolicies');
 
@@ -38,7 +38,7 @@ export function isSingleValueFilter(filter: AlertFilterOption): boolean {
 
 /** Returns whether the app can list the values of `filter`. */
 function isFilterSelectable(filter: AlertFilterOption): boolean {
-  return filter.Key === 'zones' || Boolean(filter.AvailableValues?.length);
+  return RESOURCE_FILTER_KEYS.includes(filter.Key) || Boolean(filter.AvailableValues?.length);
 }
 
 export function listSelectableFilters(type: AlertType): AlertFilterOption[] {
@@ -49,24 +49,25 @@ export function canCreateAlert(type: AlertType): boolean {
   return type.filter_options?.filter(isFilterRequired).every(isFilterSelectable) ?? true;
 }
 
-export function getFilterOptions(filter: AlertFilterOption, zones: readonly Zone[]): Option[] {
-  return filter.Key === 'zones'
-    ? zones.map(zone => ({ value: zone.id, label: zone.displayName }))
-    : (filter.AvailableValues ?? []).map(value => ({
-        value: value.ID,
-        label: value.Description || formatUnknownValue(value.ID),
-      }));
+export function getFilterOptions(filter: AlertFilterOption, resources: FilterResources): Option[] {
+  return (
+    resources[filter.Key]?.options ??
+    (filter.AvailableValues ?? []).map(value => ({
+      value: value.ID,
+      label: value.Description || formatUnknownValue(value.ID),
+    }))
+  );
 }
 
 export function describeFilters(
   filters: AlertFilters,
   type: AlertType,
-  zones: readonly Zone[],
+  resources: FilterResources,
 ): FieldValue[] {
   return Object.entries(filters).map(([key, values]) => {
     const options = getFilterOptions(
       type.filter_options?.find(filter => filter.Key === key) ?? { Key: key },
-      zones,
+      resources,
     );
     const labels = values
       .map(

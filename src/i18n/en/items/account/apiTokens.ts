@@ -1,7 +1,7 @@
 export const apiTokens = {
   user: {
     title: 'My API tokens',
-    description: 'Review and revoke your own tokens',
+    description: 'Review and revoke tokens',
     keywords:
       'user API tokens, API key, revoke a token, rotate secret, roll token, leaked token, credentials',
     empty: 'Tokens that you create in your Cloudflare profile appear here.',
@@ -10,7 +10,7 @@ export const apiTokens = {
   },
   account: {
     title: 'Account API tokens',
-    description: 'Tokens that belong to the account',
+    description: 'Tokens the account owns',
     keywords:
       'account-owned API tokens, API key, CI token, revoke a token, rotate secret, roll token, leaked token, credentials',
     empty: 'Tokens that the account owns appear here. Create them in the Cloudflare dashboard.',

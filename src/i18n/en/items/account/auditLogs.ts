@@ -42,8 +42,7 @@ export const auditLogs = {
     success: { label: 'Succeeded', explanation: 'Cloudflare carried out this request.' },
     failure: {
       label: 'Failed',
-      explanation:
-        'This request failed. If you don’t recognize it, check who has access to the account.',
+      explanation: 'If you don’t recognize this, check who has access to the account.',
     },
   },
   contexts: {

@@ -1,6 +1,6 @@
 export const members = {
   title: 'Team members',
-  description: 'Invite people and set their roles',
+  description: 'Invitations and roles',
   keywords:
     'account members, users, invite someone, remove a member, roles, administrator, two-factor, 2FA, offboard',
   summary_one: '{{count}} member',

@@ -1,6 +1,6 @@
 export const notificationPolicies = {
   title: 'Email and webhook alerts',
-  description: 'Hear from Cloudflare about problems',
+  description: 'Hear about problems',
   keywords:
     'Notifications, notification policies, alerting, alert me, outage email, webhook, PagerDuty, alert history',
   summary_one: '{{count}} alert',

@@ -1,6 +1,6 @@
 export const emailRouting = {
   title: 'Email forwarding',
-  description: 'Send your domain’s mail to an inbox',
+  description: 'Send mail to your inbox',
   keywords:
     'Email Routing, forward mail, email alias, custom address, catch-all, destination address, inbox',
   summary_one: '{{count}} address',
@@ -15,7 +15,7 @@ export const emailRouting = {
   },
   fields: {
     address: 'Address',
-    action: 'Its mail',
+    action: 'Delivery',
     destination: 'Inbox',
     enabled: 'Use this rule',
   },
