@@ -6,7 +6,7 @@ import { getKvNamespaceId, storedKvEntries } from '../../../dev/server/routes/st
 import { getWriteRequests } from '../../../dev/server/writeRequests';
 import { buildKeyCreation, buildKeyUpdate } from '../../../src/catalog/storage/kvKeys/changes';
 import { createKeySchema, EMPTY_KEY_VALUES } from '../../../src/catalog/storage/kvKeys/formValues';
-import { kvKeysQuery } from '../../../src/catalog/storage/kvKeys/queries';
+import { kvEntryQuery, kvKeysQuery } from '../../../src/catalog/storage/kvKeys/queries';
 import { WorkspacePageScreen } from '../../../src/screens/catalog/WorkspacePageScreen';
 import { skipEmptyPages } from '../../../src/services/provider/cursorPage';
 import { executeChange } from '../../../src/store/changes/executeChange';
@@ -99,7 +99,7 @@ export function describeKvKeys(provider) {
 
   test('edits a JSON value byte for byte, keeping its metadata and expiration', async () => {
     const text = ' {"text":  "Größe ✓", "id": 12345678901234567890, "price": 1.50}\n\n';
-    const { metadata, expiration } = getEntries().get('banner:spring-sale');
+    const { metadataText, expiration } = getEntries().get('banner:spring-sale');
     const { getActivityEntries } = await openKeys(/site-config/, /banner:spring-sale/, 'Edit key');
     const routeParams = screen
       .UNSAFE_getAllByType(WorkspacePageScreen)
@@ -113,12 +113,12 @@ export function describeKvKeys(provider) {
       {
         method: 'PUT',
         path: `${VALUES_PATH}/banner%3Aspring-sale`,
-        body: { value: text, metadata: JSON.stringify(metadata) },
+        body: { value: text, metadata: metadataText },
       },
     ]);
     expect(getEntries().get('banner:spring-sale')).toEqual({
       value: Buffer.from(text),
-      metadata,
+      metadataText,
       expiration,
     });
     expect(JSON.stringify([getActivityEntries(), routeParams])).not.toMatch(
@@ -140,6 +140,26 @@ export function describeKvKeys(provider) {
     }));
 
     expect(getEntries().get('sample')).toEqual({ value: Buffer.from(expectedText) });
+  });
+
+  test('keeps an integer above 2^53 in the metadata of an edited value', async () => {
+    const metadataText = '{"userId":12345678901234567891}';
+    getEntries().set('sample', { value: Buffer.from('a'), metadataText });
+
+    await sendKeyChange(buildKeyUpdate, 'sample', remoteValues => ({ ...remoteValues, text: 'b' }));
+
+    expect(getEntries().get('sample')).toEqual({ value: Buffer.from('b'), metadataText });
+  });
+
+  test('aborts the download of a value above 1 MB', async () => {
+    const { store, scope } = await createSession(provider);
+    getEntries().set('sample', { value: Buffer.alloc(2_000_000, 'a') });
+
+    const { data } = await store.dispatch(
+      kvEntryQuery.refetch({ ...scope, namespaceId: NAMESPACE_ID, keyName: 'sample' }),
+    );
+
+    expect(data.value).toMatchObject({ format: 'oversized', text: '' });
   });
 
   test('shows both values when the value was changed remotely', async () => {

@@ -8,8 +8,10 @@ const BINARY_PREVIEW_BYTE_COUNT = 64;
 const TEXT_CONTROL_BYTES = [0x09, 0x0a, 0x0d];
 
 export interface KvValue {
-  format: 'text' | 'largeText' | 'binary';
-  byteCount: number;
+  /** An `oversized` value was not downloaded, so its `text` is empty. */
+  format: 'text' | 'largeText' | 'binary' | 'oversized';
+  /** Absent when the provider does not report the size of an `oversized` value. */
+  byteCount: number | undefined;
   /** The exact value for `text`, its start for `largeText`, and its start in hex for `binary`. */
   text: string;
 }

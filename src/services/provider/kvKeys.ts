@@ -1,5 +1,7 @@
 import { catchErrorKinds, ProviderRequestError } from '../../core/errors/providerError';
+import { parseJsonMembers } from '../../core/kv/jsonMembers';
 import { decodeKvValue, type KvValue } from '../../core/kv/kvValue';
+import { decodeUtf8 } from '../../core/text/utf8';
 import { encodePath, type ProviderClient } from './client';
 import { skipEmptyPages, type CursorPage } from './cursorPage';
 import { getKvNamespacePath, type KvNamespaceTarget } from './kvNamespaces';
@@ -7,6 +9,8 @@ import { encodeMultipartBody } from './multipartBody';
 
 const MIN_PAGE_SIZE = 10;
 const MAX_PAGE_SIZE = 1000;
+// A value can have 25 MiB, and React Native decodes a response from Base64 on the JavaScript thread.
+const MAX_DOWNLOAD_BYTE_COUNT = 1_000_000;
 
 export interface KvKey {
   name: string;
@@ -72,22 +76,36 @@ async function getKvKey(client: ProviderClient, target: KvKeyTarget): Promise<Kv
   return key;
 }
 
+async function getKvValue(client: ProviderClient, target: KvKeyTarget): Promise<KvValue> {
+  const body = await client.getBytes(getValuePath(target), MAX_DOWNLOAD_BYTE_COUNT);
+  return 'byteCount' in body
+    ? { format: 'oversized', byteCount: body.byteCount, text: '' }
+    : decodeKvValue(body);
+}
+
+// Every edit writes the metadata back, so its numbers must not pass through `JSON.parse`.
+async function getKvMetadataText(client: ProviderClient, target: KvKeyTarget): Promise<string> {
+  const path = getKvNamespacePath(target) + encodePath`/metadata/${target.keyName}`;
+  const body = await client.getBytes(path, MAX_DOWNLOAD_BYTE_COUNT);
+  const envelope = 'byteCount' in body ? null : parseJsonMembers(decodeUtf8(body) ?? '');
+  if (envelope?.get('success') !== 'true') {
+    throw new ProviderRequestError({ kind: 'malformedResponse' });
+  }
+  const metadataText = envelope.get('result') ?? 'null';
+  return metadataText === 'null' ? '' : metadataText;
+}
+
 export async function getKvEntry(client: ProviderClient, target: KvKeyTarget): Promise<KvEntry> {
-  const metadataPath = getKvNamespacePath(target) + encodePath`/metadata/${target.keyName}`;
-  const [key, bytes, metadata = null] = await Promise.all([
+  const [key, value, metadataText] = await Promise.all([
     getKvKey(client, target),
-    client.getBytes(getValuePath(target)),
-    catchErrorKinds(client.get<unknown>(metadataPath), 'notFound'),
+    getKvValue(client, target),
+    catchErrorKinds(getKvMetadataText(client, target), 'notFound'),
   ]);
-  return {
-    ...key,
-    value: decodeKvValue(bytes),
-    metadataText: metadata === null ? '' : JSON.stringify(metadata),
-  };
+  return { ...key, value, metadataText: metadataText ?? '' };
 }
 
 export async function hasKvKey(client: ProviderClient, target: KvKeyTarget): Promise<boolean> {
-  return (await catchErrorKinds(client.getBytes(getValuePath(target)), 'notFound')) !== null;
+  return (await catchErrorKinds(getKvValue(client, target), 'notFound')) !== null;
 }
 
 /** Creates the key, or replaces its value, its metadata and its expiration together. */

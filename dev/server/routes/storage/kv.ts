@@ -89,12 +89,13 @@ function parseExpiration(context: ProviderContext): number | undefined {
   return expiration;
 }
 
-function parseMetadata(bytes: Buffer): unknown {
+function readMetadataText(bytes: Buffer): string {
   if (bytes.length > MAX_METADATA_BYTE_COUNT) {
     throw new ApiError(413, INVALID_METADATA);
   }
   try {
-    return JSON.parse(bytes.toString());
+    JSON.parse(bytes.toString());
+    return bytes.toString();
   } catch {
     throw new ApiError(400, INVALID_METADATA);
   }
@@ -110,7 +111,7 @@ async function parseContent(context: ProviderContext): Promise<StoredKvEntry> {
   const metadata = parts.get('metadata');
   return {
     value: parts.get('value') ?? Buffer.alloc(0),
-    metadata: metadata && parseMetadata(metadata),
+    metadataText: metadata && readMetadataText(metadata),
   };
 }
 
@@ -161,13 +162,20 @@ kvRoutes.get(`${NAMESPACE_PATH}/keys`, requireRead, context => {
   });
   return sendResult(
     context,
-    items.map(name => ({ name, ...entries.get(name), value: undefined })),
+    items.map(name => {
+      const { expiration, metadataText } = entries.get(name) ?? {};
+      return { name, expiration, metadata: metadataText && (JSON.parse(metadataText) as unknown) };
+    }),
     { resultInfo },
   );
 });
 
 kvRoutes.get(`${NAMESPACE_PATH}/metadata/:keyName`, requireRead, context =>
-  sendResult(context, requireEntry(context).metadata ?? null),
+  context.body(
+    `{"success":true,"errors":[],"messages":[],"result":${requireEntry(context).metadataText ?? 'null'}}`,
+    200,
+    { 'Content-Type': 'application/json' },
+  ),
 );
 
 kvRoutes.get(VALUE_PATH, requireRead, context =>

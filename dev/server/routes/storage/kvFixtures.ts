@@ -6,7 +6,8 @@ import { defineAccountList } from '../workers/accountCollection';
 
 export interface StoredKvEntry {
   value: Buffer;
-  metadata?: unknown;
+  /** JSON as it was written, because parsing it would round large integers. */
+  metadataText?: string;
   /** Unix seconds. */
   expiration?: number;
 }
@@ -28,7 +29,7 @@ const ENTRY_FACTORIES: Record<string, () => [string, StoredKvEntry][]> = {
       'banner:spring-sale',
       createEntry(
         '{\n  "text": "20% off workshops",\n  "link": "/spring",\n  "enabled": true\n}\n',
-        { metadata: { owner: 'marketing', revision: 4 }, expiration: getExpiration(12) },
+        { metadataText: '{"owner":"marketing","revision":4}', expiration: getExpiration(12) },
       ),
     ],
     [
@@ -40,7 +41,7 @@ const ENTRY_FACTORIES: Record<string, () => [string, StoredKvEntry][]> = {
       'images:favicon',
       {
         value: Buffer.concat([Buffer.from(PNG_HEADER_HEX, 'hex')], 1150),
-        metadata: { contentType: 'image/png' },
+        metadataText: '{"contentType":"image/png"}',
       },
     ],
     ['maintenance', createEntry('off')],

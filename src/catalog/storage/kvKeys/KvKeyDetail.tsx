@@ -52,18 +52,20 @@ function ValueSection({ value: { format, text } }: { value: KvValue }): ReactEle
       }
     >
       {format !== 'text' && <Banner tone="neutral" message={t(`notEditable.${format}`)} />}
-      <Card>
-        {text === '' ? (
-          <Text variant="secondary" color="textMuted">
-            {t('emptyValue')}
-          </Text>
-        ) : (
-          <Text variant="mono" selectable>
-            {isCollapsed ? `${text.slice(0, COLLAPSED_TEXT_LENGTH)}…` : text}
-          </Text>
-        )}
-        {isCollapsed && <TextButton label={t('showAll')} onPress={() => setIsExpanded(true)} />}
-      </Card>
+      {format !== 'oversized' && (
+        <Card>
+          {text === '' ? (
+            <Text variant="secondary" color="textMuted">
+              {t('emptyValue')}
+            </Text>
+          ) : (
+            <Text variant="mono" selectable>
+              {isCollapsed ? `${text.slice(0, COLLAPSED_TEXT_LENGTH)}…` : text}
+            </Text>
+          )}
+          {isCollapsed && <TextButton label={t('showAll')} onPress={() => setIsExpanded(true)} />}
+        </Card>
+      )}
     </Section>
   );
 }
@@ -128,7 +130,7 @@ function KvKeyDetail({ row, ...parent }: KvNamespacePageProps & { row: KvKey }):
       <Section title={tCommon('details')} footnote={t('staleNote')}>
         <RowGroup>
           <ValueRow label={t('fields.key')} value={name} isMonospace onCopy={copyToClipboard} />
-          {entry && (
+          {entry?.value.byteCount !== undefined && (
             <ValueRow label={t('fields.size')} value={formatBytes(entry.value.byteCount)} />
           )}
           {key.expiration !== undefined && (

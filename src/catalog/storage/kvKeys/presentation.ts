@@ -1,4 +1,5 @@
 import type { FieldValue } from '../../../core/change/fieldChanges';
+import { parseJsonMembers } from '../../../core/kv/jsonMembers';
 import { getTranslator } from '../../../i18n';
 import { formatNumber, formatRelativeTime } from '../../../i18n/format';
 import type { KvKey } from '../../../services/provider/kvKeys';
@@ -17,13 +18,10 @@ export function formatKeyExpiration({ expiration }: KvKey): string | undefined {
 
 /** Returns one field per property of an object, and a single field for any other JSON value. */
 export function describeMetadata(metadataText: string): FieldValue[] {
-  const metadata: unknown = JSON.parse(metadataText || '{}');
-  const isObject = typeof metadata === 'object' && metadata !== null && !Array.isArray(metadata);
-  const entries: [string, unknown][] = isObject
-    ? Object.entries(metadata)
-    : [[t('fields.metadata'), metadata]];
-  return entries.map(([label, value]) => ({
+  const members =
+    parseJsonMembers(metadataText || '{}') ?? new Map([[t('fields.metadata'), metadataText]]);
+  return Array.from(members, ([label, jsonText]) => ({
     label,
-    value: typeof value === 'string' ? value : JSON.stringify(value),
+    value: jsonText.startsWith('"') ? (JSON.parse(jsonText) as string) : jsonText,
   }));
 }

@@ -1,5 +1,5 @@
 import { sendRequest, type ProviderClientOptions } from './sendRequest';
-import type { ProviderRequest, QueryParameters } from './transport';
+import type { OversizedBody, ProviderRequest, QueryParameters } from './transport';
 
 export interface ResultInfo {
   per_page?: number;
@@ -22,7 +22,7 @@ export interface ProviderClient {
   put<Result>(path: string, body?: unknown, query?: QueryParameters): Promise<Result>;
   patch<Result>(path: string, body?: unknown, query?: QueryParameters): Promise<Result>;
   delete<Result>(path: string, body?: unknown, query?: QueryParameters): Promise<Result>;
-  getBytes(path: string): Promise<Uint8Array>;
+  getBytes(path: string, maxResponseByteCount: number): Promise<Uint8Array | OversizedBody>;
   queryGraphql<Data>(query: string, variables: Record<string, unknown>): Promise<Data>;
 }
 
@@ -43,11 +43,11 @@ export function createProviderClient(options: ProviderClientOptions): ProviderCl
     put: (path, body, query) => requestResult({ method: 'PUT', path, body, query }),
     patch: (path, body, query) => requestResult({ method: 'PATCH', path, body, query }),
     delete: (path, body, query) => requestResult({ method: 'DELETE', path, body, query }),
-    async getBytes(path) {
+    async getBytes(path, maxResponseByteCount) {
       return (await sendRequest(
-        { method: 'GET', path, responseFormat: 'bytes' },
+        { method: 'GET', path, responseFormat: 'bytes', maxResponseByteCount },
         options,
-      )) as Uint8Array;
+      )) as Uint8Array | OversizedBody;
     },
     async queryGraphql<Data>(query: string, variables: Record<string, unknown>) {
       const body = await sendRequest(

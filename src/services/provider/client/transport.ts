@@ -1,4 +1,4 @@
-import axios, { isAxiosError } from 'axios';
+import axios, { isAxiosError, type AxiosProgressEvent } from 'axios';
 
 import { ProviderRequestError } from '../../../core/errors/providerError';
 import { decodeUtf8 } from '../../../core/text/utf8';
@@ -14,11 +14,18 @@ export interface ProviderRequest {
   headers?: Record<string, string>;
   /** The format of a successful response. Defaults to `envelope`. */
   responseFormat?: 'envelope' | 'graphql' | 'bytes';
+  /** A larger response is aborted, and its body is an `OversizedBody`. */
+  maxResponseByteCount?: number;
+}
+
+export interface OversizedBody {
+  /** Absent when the response has no `Content-Length`. */
+  byteCount: number | undefined;
 }
 
 export interface HttpResponse {
   status: number;
-  /** Parsed JSON, a `Uint8Array` for a successful `bytes` request, or `undefined` otherwise. */
+  /** Parsed JSON, a `Uint8Array` or `OversizedBody` for a `bytes` request, or `undefined`. */
   body: unknown;
   retryAfterMs: number;
 }
@@ -50,6 +57,18 @@ export async function sendHttpRequest(
   request: ProviderRequest,
   { baseUrl, timeoutMs, token }: TransportOptions,
 ): Promise<HttpResponse> {
+  const { maxResponseByteCount = Infinity } = request;
+  const abortController = new AbortController();
+  const oversizedBody: OversizedBody = { byteCount: undefined };
+
+  // The XHR adapter of axios ignores `maxContentLength`.
+  function abortOversizedDownload({ loaded, total }: AxiosProgressEvent): void {
+    if ((total ?? loaded) > maxResponseByteCount) {
+      oversizedBody.byteCount = total;
+      abortController.abort();
+    }
+  }
+
   try {
     const response = await axios.request<string | ArrayBuffer>({
       baseURL: baseUrl,
@@ -63,6 +82,10 @@ export async function sendHttpRequest(
       transitional: { clarifyTimeoutError: true },
       validateStatus: null,
       withCredentials: false,
+      ...(maxResponseByteCount < Infinity && {
+        signal: abortController.signal,
+        onDownloadProgress: abortOversizedDownload,
+      }),
     });
     return {
       status: response.status,
@@ -70,6 +93,10 @@ export async function sendHttpRequest(
       retryAfterMs: (Number(response.headers['retry-after']) || 0) * 1000,
     };
   } catch (error) {
+    if (abortController.signal.aborted) {
+      // An abort discards the status, but an error envelope is never this large.
+      return { status: 200, body: oversizedBody, retryAfterMs: 0 };
+    }
     // An axios error holds the token in `config.headers`, so it is not kept as the cause.
     const isTimeout = isAxiosError(error) && error.code === 'ETIMEDOUT';
     throw new ProviderRequestError({ kind: isTimeout ? 'timeout' : 'connectionFailed' });

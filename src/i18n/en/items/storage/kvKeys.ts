@@ -19,6 +19,7 @@ export const kvKeys = {
   notEditable: {
     binary: 'This value isn’t text, so it can’t be edited here. These are its first bytes.',
     largeText: 'This value is too large to edit on a phone. This is how it starts.',
+    oversized: 'This value is over 1 MB, which is too large to show or edit on a phone.',
   },
   staleNote: 'A change can take a minute to show, here and in your Workers.',
   form: {
