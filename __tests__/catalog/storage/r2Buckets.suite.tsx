@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { storedR2Buckets } from '../../../dev/server/routes/storage/r2Fixtures';
 import { getWriteRequests } from '../../../dev/server/writeRequests';
 import {
+  buildBucketCreation,
   buildBucketDeletion,
   buildPublicAccessConfirmation,
 } from '../../../src/catalog/storage/r2Buckets/changes';
@@ -14,6 +15,7 @@ import { renderWorkspaceItem } from '../../support/render';
 import { createSession } from '../../support/testStore';
 import {
   confirmByTypingName,
+  dispatchChange,
   getStudioItems,
   openItemPage,
   pressEach,
@@ -96,6 +98,23 @@ export function describeR2Buckets(provider) {
       expect(outcome.error?.message).toBe(expectedMessage);
     },
   );
+
+  test('keeps the edit permission when a creation is refused for its jurisdiction', async () => {
+    const session = await createSession(provider);
+    const { store, scope } = session;
+    const input = { name: 'contracts', storageClass: 'Standard' };
+
+    const { error } = await dispatchChange(
+      session,
+      'workersR2.edit',
+      buildBucketCreation({ ...scope, jurisdiction: 'fedramp' }, input, jest.fn()),
+    );
+
+    expect(error.httpStatus).toBe(403);
+    expect(selectPermissionState(store.getState(), scope, 'workersR2.edit').status).not.toBe(
+      'denied',
+    );
+  });
 
   test('does not record a refused jurisdiction as a missing permission', async () => {
     const { store, scope } = await createSession(provider);

@@ -2,11 +2,13 @@ import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 
 import type { ChangeConfirmation, FormChange } from '../../../containers';
+import { ProviderRequestError, toProviderError } from '../../../core/errors/providerError';
 import { toAccountScope } from '../../../core/scope/providerScope';
 import { getTranslator } from '../../../i18n';
 import { formatOnOff } from '../../../i18n/format';
 import {
   createR2Bucket,
+  DEFAULT_JURISDICTION,
   deleteR2Bucket,
   setR2PublicAccess,
   type R2BucketInput,
@@ -28,6 +30,16 @@ const t = getTranslator('r2Buckets');
 
 const LIST_QUERIES = [r2BucketsQuery, r2RestrictedBucketsQuery];
 
+// An account can be refused a jurisdiction, which says nothing about the token's permission.
+function rethrowCreationError(caughtError: unknown, jurisdiction: string): never {
+  const error = toProviderError(caughtError);
+  throw new ProviderRequestError(
+    error.kind === 'permissionDenied' && jurisdiction !== DEFAULT_JURISDICTION
+      ? { ...error, kind: 'rejected', message: t('form.jurisdictionRefused') }
+      : error,
+  );
+}
+
 export function buildBucketCreation(
   target: R2JurisdictionTarget,
   input: R2BucketInput,
@@ -37,7 +49,10 @@ export function buildBucketCreation(
     summary: t('activity.create', { name: input.name }),
     // These reads are keyed by name, which a deleted bucket can have had.
     invalidates: [...LIST_QUERIES, r2BucketQuery, r2ManagedDomainQuery, r2CustomDomainsQuery],
-    sendRequest: client => createR2Bucket(client, target, input).then(onCreated),
+    sendRequest: client =>
+      createR2Bucket(client, target, input).then(onCreated, (error: unknown) =>
+        rethrowCreationError(error, target.jurisdiction),
+      ),
   };
 }
 

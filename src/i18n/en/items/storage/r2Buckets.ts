@@ -51,6 +51,8 @@ export const r2Buckets = {
     invalidName: 'Use 3 to 63 lowercase letters, digits and hyphens, with no hyphen at either end',
     classQuestion: 'How often are its files read?',
     effect: 'Create the private bucket {{name}}.',
+    jurisdictionRefused:
+      'This account can’t keep data in that region, or this token can’t create buckets.',
     saved: 'Bucket created',
   },
   enable: {
