@@ -7,6 +7,7 @@ import {
   buildWorkerRouteDeletion,
   workerRouteUndo,
 } from '../../../src/catalog/workers/routes/changes';
+import { createRouteSchema } from '../../../src/catalog/workers/routes/formValues';
 import { executeChange } from '../../../src/store/changes/executeChange';
 import { fill, press, select } from '../../support/interactions';
 import { createSession } from '../../support/testStore';
@@ -68,6 +69,15 @@ export function describeWorkerRoutes(provider) {
       },
     ]);
   });
+
+  test.each(['*/*', 'customer.example.net/*', 'example.com*'])(
+    'keeps the saved pattern %s when only the Worker changes',
+    pattern => {
+      const values = { pattern, action: 'run', script: 'mail-sender' };
+
+      expect(createRouteSchema('example.com', pattern).parse(values)).toEqual(values);
+    },
+  );
 
   test('deletes a route, and recreates it on undo', async () => {
     const session = await createSession(provider);

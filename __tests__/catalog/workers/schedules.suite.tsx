@@ -18,7 +18,7 @@ const LAST_FRIDAY_CRON = '0 18 * * 6L';
 export function describeWorkerSchedules(provider) {
   const openSchedules = (...names) =>
     openItemPage(provider, 'worker-cron-triggers', /mail-sender/, ...names);
-  const getStored = () => getStudioItems(provider, storedWorkers)[2];
+  const getStoredWorker = () => getStudioItems(provider, storedWorkers)[2];
   const sendEdit = (session, edit) =>
     session.store.dispatch(
       executeChange(buildScheduleChange(session.scope, { workerName: 'mail-sender', ...edit })),
@@ -39,7 +39,7 @@ export function describeWorkerSchedules(provider) {
 
   test('adds a weekday schedule to the fresh list without typing cron', async () => {
     await openSchedules('Add schedule', 'Next');
-    getStored().schedules.push({ cron: '0 0 * * *', futureOption: true });
+    getStoredWorker().schedules.push({ cron: '0 0 * * *', futureOption: true });
 
     await press('Weekdays', 'radio');
     await pressEach('Review', 'Save schedule');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { storedWorkers } from '../../../dev/server/routes/workers/workerFixtures';
 import { getWriteRequests } from '../../../dev/server/writeRequests';
+import { toFormValues } from '../../../src/catalog/workers/workers/formValues';
 import { buildWorkerUpdate } from '../../../src/catalog/workers/workers/changes';
 import { skipContractCheck } from '../../support/fakeProvider';
 import { press } from '../../support/interactions';
@@ -111,5 +112,13 @@ export function describeWorkers(provider) {
     await screen.findByText('4 Workers');
     expect(getWriteRequests(provider)).toEqual([{ method: 'DELETE', path: WORKER_PATH }]);
     expect(getWriteQueries(provider)).toEqual([{}]);
+  });
+
+  test.each([
+    [{ enabled: true, logs: { enabled: false } }, false],
+    [{ enabled: false, logs: { enabled: true } }, true],
+    [{ enabled: true }, true],
+  ])('reads the observability %j as logging: %s', (observability, isLogging) => {
+    expect(toFormValues({ observability }).isLogging).toBe(isLogging);
   });
 }

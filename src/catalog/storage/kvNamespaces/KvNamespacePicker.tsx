@@ -1,7 +1,7 @@
 import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 
-import { ListRow, Text } from '../../../components';
+import { ListRow } from '../../../components';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
@@ -14,6 +14,7 @@ import {
   type SortOrder,
   type WorkspacePage,
 } from '../../shared';
+import { ListHeading } from '../../workers/shared/ListHeading';
 import { kvNamespaceFormPage } from './KvNamespaceForm';
 import { kvNamespacesQuery } from './queries';
 
@@ -41,13 +42,7 @@ export function KvNamespacePicker({ scope, page, prompt }: KvNamespacePickerProp
     <ResourceList
       scope={scope}
       query={query}
-      header={
-        prompt !== undefined && (
-          <Text role="heading" variant="heading">
-            {prompt}
-          </Text>
-        )
-      }
+      header={prompt !== undefined && <ListHeading>{prompt}</ListHeading>}
       getKey={namespace => namespace.id}
       getSummary={namespaces => t('summary', { count: namespaces.length })}
       getSearchText={({ title, id }) => joinDetails(title, id)}

@@ -7,6 +7,7 @@ import { getTranslator } from '../../../i18n';
 import { formatRelativeTime, joinDetails } from '../../../i18n/format';
 import type { WorkerDeployment } from '../../../services/provider/workerDeployments';
 import { definePage, ResourceList, useOpenPage } from '../../shared';
+import { ListHeading } from '../shared/ListHeading';
 import { getPagingProps } from '../shared/PagedList';
 import { usePagedQuery } from '../shared/usePagedQuery';
 import type { WorkerPageProps } from '../shared/workerQueries';
@@ -16,6 +17,7 @@ import { rollbackFormPage } from './RollbackForm';
 import { workerDeploymentDetailPage } from './WorkerDeploymentDetail';
 
 const t = getTranslator('workerDeployments');
+const tWorkers = getTranslator('workers');
 
 const getDeploymentId = (deployment: WorkerDeployment): string => deployment.id;
 
@@ -24,7 +26,7 @@ function WorkerDeploymentList({ scope, workerName }: WorkerPageProps): ReactElem
   const query = usePagedQuery(workerDeploymentsQuery, { ...scope, workerName }, getDeploymentId);
   const versions = useProviderQuery(workerVersionsQuery, { ...scope, workerName }).data;
   const liveDeployment = query.data?.[0];
-  useScreenTitle(workerName);
+  useScreenTitle(tWorkers('links.deployments'));
 
   function renderRow(deployment: WorkerDeployment): ReactElement {
     const isLive = deployment === liveDeployment;
@@ -48,6 +50,7 @@ function WorkerDeploymentList({ scope, workerName }: WorkerPageProps): ReactElem
     <ResourceList
       {...getPagingProps(query)}
       scope={scope}
+      header={<ListHeading>{workerName}</ListHeading>}
       query={query}
       getSummary={({ length }) =>
         query.hasNextPage

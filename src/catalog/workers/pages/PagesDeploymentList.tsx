@@ -7,6 +7,7 @@ import { getTranslator } from '../../../i18n';
 import { formatRelativeTime, joinDetails } from '../../../i18n/format';
 import type { PagesDeployment } from '../../../services/provider/pagesProjects';
 import { definePage, useOpenPage } from '../../shared';
+import { ListHeading } from '../shared/ListHeading';
 import { PagedList } from '../shared/PagedList';
 import { useDetailQuery } from '../shared/useDetailQuery';
 import { usePagedQuery } from '../shared/usePagedQuery';
@@ -61,7 +62,7 @@ function PagesDeploymentList({
   const [environment, setEnvironment] = useState('');
   const target = { ...scope, projectName: projectRow.name };
   const project = useDetailQuery(pagesProjectQuery, target, projectRow, isProjectBuilding).data;
-  useScreenTitle(project.name);
+  useScreenTitle(t('deployments'));
   return (
     <PagedList
       scope={scope}
@@ -72,11 +73,14 @@ function PagesDeploymentList({
       )}
       getSummary={count => t('deploymentSummary', { count })}
       filter={
-        <SegmentedControl
-          options={ENVIRONMENT_OPTIONS}
-          value={environment}
-          onChange={setEnvironment}
-        />
+        <>
+          <ListHeading>{project.name}</ListHeading>
+          <SegmentedControl
+            options={ENVIRONMENT_OPTIONS}
+            value={environment}
+            onChange={setEnvironment}
+          />
+        </>
       }
       renderRow={deployment => (
         <PagesDeploymentRow scope={scope} projectRow={project} row={deployment} />

@@ -129,7 +129,7 @@ function WorkerRouteForm({
       scope={scope}
       permission="workersRoutes.edit"
       isEdit={route !== undefined}
-      schema={createRouteSchema(zoneName)}
+      schema={createRouteSchema(zoneName, route?.pattern)}
       initialValues={route ? toFormValues(route) : { pattern: '', action: 'run', script: '' }}
       steps={steps}
       describeValues={values => describeRoute(toRouteInput(values))}

@@ -76,14 +76,23 @@ export function buildWorkerRouteUpdate(
   };
 }
 
-export function buildWorkerRouteDeletion(scope: ZoneScope, route: WorkerRoute): Change {
+export function buildWorkerRouteDeletion(
+  scope: ZoneScope,
+  route: WorkerRoute,
+): Change<UndoPayload> {
+  const target = { ...scope, routeId: route.id };
   return {
     scope,
     permission: 'workersRoutes.edit',
     summary: t('activity.delete', { pattern: route.pattern }),
     fieldChanges: diffFieldValues(describeRoute(route), []),
     invalidates: [workerRoutesQuery],
-    sendRequest: client => deleteWorkerRoute(client, { ...scope, routeId: route.id }),
-    createUndo: () => workerRouteUndo.createRecord({ before: route }),
+    async sendRequest(client) {
+      // `route` can be outdated, and the undo must recreate the route that was deleted.
+      const before = await getWorkerRoute(client, target);
+      await deleteWorkerRoute(client, target);
+      return { before };
+    },
+    createUndo: workerRouteUndo.createRecord,
   };
 }

@@ -12,14 +12,16 @@ export interface RouteFormValues {
   script: string;
 }
 
+/** Accepts `savedPattern` as it is: the provider allows more, such as a SaaS customer's hostname. */
 export function createRouteSchema(
   zoneName: string | undefined,
+  savedPattern: string | undefined,
 ): z.ZodType<RouteFormValues, RouteFormValues> {
   const patternSchema = z
     .string()
     .superRefine((text, context) => {
       const result = parseRoutePattern(text, zoneName);
-      if (typeof result === 'string') {
+      if (typeof result === 'string' && text !== savedPattern) {
         context.addIssue({
           code: 'custom',
           message: t(`form.errors.${result}`, { zoneName: zoneName ?? '' }),
@@ -28,7 +30,9 @@ export function createRouteSchema(
     })
     .overwrite(text => {
       const result = parseRoutePattern(text);
-      return typeof result === 'string' ? text : serializeRoutePattern(result);
+      return typeof result === 'string' || text === savedPattern
+        ? text
+        : serializeRoutePattern(result);
     });
   return z
     .object({

@@ -7,6 +7,7 @@ import { useProviderQuery, useScreenTitle, useServices } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import { definePage, ResourceList, useOpenPage } from '../../shared';
+import { ListHeading } from '../shared/ListHeading';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import { formatCron, formatTimeUntilRun } from './presentation';
 import { workerSchedulesQuery } from './queries';
@@ -14,6 +15,7 @@ import { scheduleDetailPage } from './ScheduleDetail';
 import { scheduleFormPage } from './ScheduleForm';
 
 const t = getTranslator('workerSchedules');
+const tWorkers = getTranslator('workers');
 
 function formatNextRun(cron: string, currentTime: number): string {
   const schedule = parseCron(cron);
@@ -28,10 +30,11 @@ function ScheduleList({ scope, workerName }: WorkerPageProps): ReactElement {
   const { clock } = useServices();
   const query = useProviderQuery(workerSchedulesQuery, { ...scope, workerName });
   const knownCrons = (query.data ?? []).map(({ cron }) => cron);
-  useScreenTitle(workerName);
+  useScreenTitle(tWorkers('links.schedules'));
   return (
     <ResourceList
       scope={scope}
+      header={<ListHeading>{workerName}</ListHeading>}
       query={query}
       getKey={({ cron }) => cron}
       getSummary={schedules => t('summary', { count: schedules.length })}

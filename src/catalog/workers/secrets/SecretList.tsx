@@ -13,21 +13,24 @@ import {
   useOpenPage,
   type SortOrder,
 } from '../../shared';
+import { ListHeading } from '../shared/ListHeading';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import { workerSecretsQuery } from './queries';
 import { secretDetailPage } from './SecretDetail';
 import { secretFormPage } from './SecretForm';
 
 const t = getTranslator('workerSecrets');
+const tWorkers = getTranslator('workers');
 
 const SORT_ORDERS: SortOrder<WorkerSecret>[] = [sortByText(secret => secret.name)];
 
 function SecretList({ scope, workerName }: WorkerPageProps): ReactElement {
   const openPage = useOpenPage();
-  useScreenTitle(workerName);
+  useScreenTitle(tWorkers('links.secrets'));
   return (
     <ResourceList
       scope={scope}
+      header={<ListHeading>{workerName}</ListHeading>}
       query={useProviderQuery(workerSecretsQuery, { ...scope, workerName })}
       getKey={secret => secret.name}
       getSummary={secrets => t('summary', { count: secrets.length })}

@@ -1,7 +1,7 @@
 import Code from 'lucide-react-native/icons/code';
 import type { ReactElement } from 'react';
 
-import { ListRow, Text, type Status } from '../../../components';
+import { ListRow, type Status } from '../../../components';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
@@ -15,6 +15,7 @@ import {
   type SortOrder,
   type WorkspacePage,
 } from '../../shared';
+import { ListHeading } from './ListHeading';
 import { workersQuery, type WorkerPageProps } from './workerQueries';
 
 const t = getTranslator('workers');
@@ -49,13 +50,7 @@ export function WorkerPicker({ scope, page, prompt }: WorkerPickerProps): ReactE
     <ResourceList
       scope={scope}
       query={useProviderQuery(workersQuery, scope)}
-      header={
-        prompt !== undefined && (
-          <Text role="heading" variant="heading">
-            {prompt}
-          </Text>
-        )
-      }
+      header={prompt !== undefined && <ListHeading>{prompt}</ListHeading>}
       getKey={worker => worker.id}
       getSummary={workers => t('summary', { count: workers.length })}
       getSearchText={({ name, tags, references }) =>

@@ -25,7 +25,7 @@ export function toFormValues({
   return {
     isPublic: subdomain?.enabled ?? false,
     hasPreviews: subdomain?.previews_enabled ?? false,
-    isLogging: Boolean(observability?.enabled || observability?.logs?.enabled),
+    isLogging: observability?.logs?.enabled ?? observability?.enabled ?? false,
     samplingRate: observability?.logs?.head_sampling_rate ?? observability?.head_sampling_rate ?? 1,
     hasLogpush: logpush ?? false,
   };
