@@ -52,10 +52,12 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
   );
   const selectedZoneId = useSelectedRouteParams('ZoneDetail')?.zoneId;
   const [searchText, setSearchText] = useListFilter('zones/search', '');
-  const [statusFilter, setStatusFilter] = useListFilter<StatusFilter>('zones/status', 'all');
+  const [selectedStatus, setSelectedStatus] = useListFilter<StatusFilter>('zones/status', 'all');
   const { visibleIndexes, onViewableItemsChanged } = useVisibleIndexes();
 
   const filterOptions = useMemo(() => getFilterOptions(zones), [zones]);
+  // A refresh or another account can remove the chip of the selected status.
+  const statusFilter = filterOptions.find(({ value }) => value === selectedStatus)?.value ?? 'all';
   const matchingZones = useMemo(
     () =>
       searchZones(zones, searchText).filter(
@@ -68,7 +70,7 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
 
   function clearFilters(): void {
     setSearchText('');
-    setStatusFilter('all');
+    setSelectedStatus('all');
   }
 
   function renderEmptyState(): ReactElement {
@@ -103,7 +105,7 @@ export function ZoneListScreen({ navigation }: ScreenProps<'ZoneList'>): ReactEl
                 label={t('statusFilter')}
                 options={filterOptions}
                 value={statusFilter}
-                onChange={setStatusFilter}
+                onChange={setSelectedStatus}
               />
             </>
           )}
