@@ -8,7 +8,7 @@ const DRAFT = { type: 'A', name: 'www', content: '192.0.2.1', ttl: 1, proxied: f
 const SRV = { type: 'SRV', name: '_sip._tcp' };
 const PUBLIC_KEY = 'MIIBIjANBgkqhkiG9w0BAQEFAAOCAQ8A'.repeat(12);
 
-const validate = overrides => validateDnsRecord({ ...DRAFT, ...overrides }, 'example.com');
+const validateDraft = overrides => validateDnsRecord({ ...DRAFT, ...overrides }, 'example.com');
 
 describe('validateDnsRecord', () => {
   test.each([
@@ -28,7 +28,7 @@ describe('validateDnsRecord', () => {
     { ttl: 60 },
     { ttl: 86_400 },
   ])('accepts %j', overrides => {
-    expect(validate(overrides)).toEqual([]);
+    expect(validateDraft(overrides)).toEqual([]);
   });
 
   test.each([
@@ -62,12 +62,12 @@ describe('validateDnsRecord', () => {
     [{ name: 'shop.*' }, 'name', 'misplacedWildcard'],
     [{ name: 'www.example.net.' }, 'name', 'nameOutsideZone'],
   ])('rejects %j', (overrides, field, code) => {
-    expect(validate(overrides)).toEqual([{ field, code }]);
+    expect(validateDraft(overrides)).toEqual([{ field, code }]);
   });
 
   test('limits a TXT value to 2048 characters, without its quotes', () => {
-    expect(validate({ type: 'TXT', content: `"${'a'.repeat(2048)}"` })).toEqual([]);
-    expect(validate({ type: 'TXT', content: 'a'.repeat(2049) })).toEqual([
+    expect(validateDraft({ type: 'TXT', content: `"${'a'.repeat(2048)}"` })).toEqual([]);
+    expect(validateDraft({ type: 'TXT', content: 'a'.repeat(2049) })).toEqual([
       { field: 'content', code: 'txtTooLong' },
     ]);
   });

@@ -1,4 +1,8 @@
-import { normalizeDnsRecord } from '../../../src/core/dns/normalizeDnsRecord';
+import {
+  normalizeDnsRecord,
+  toReplacementInput,
+  toRestoreInput,
+} from '../../../src/core/dns/normalizeDnsRecord';
 import { checkFormValues } from '../../../src/screens/dns/checkFormValues';
 import { NEW_RECORD_VALUES, toFormValues } from '../../../src/screens/dns/formValues';
 
@@ -85,5 +89,34 @@ test.each([
     record,
     errors: {},
     warnings: [],
+  });
+});
+
+test.each([
+  ['CNAME', ' @ '],
+  ['MX', '10 @'],
+])('expands the %s target %j to the name of the zone', (type, content) => {
+  expect(checkNewRecord({ type, content }).record.answer.content).toBe('example.com');
+});
+
+describe('a record with private routing', () => {
+  const record = {
+    type: 'A',
+    name: 'app.example.com',
+    content: '192.0.2.1',
+    private_routing: true,
+  };
+
+  test('is restored with it', () => {
+    expect(toRestoreInput(record).private_routing).toBe(true);
+  });
+
+  test.each([
+    [{ type: 'AAAA', content: '2001:db8::1' }, true],
+    [CNAME, undefined],
+  ])('is replaced by %j with private_routing %s', (overrides, expected) => {
+    expect(toReplacementInput(record, checkNewRecord(overrides).record).private_routing).toBe(
+      expected,
+    );
   });
 });

@@ -28,6 +28,8 @@ export interface DnsRecordInput {
   comment?: string;
   tags?: string[];
   settings?: Record<string, unknown>;
+  /** A and AAAA only: the proxy reaches the address through the account's private network. */
+  private_routing?: boolean;
 }
 
 export interface DnsRecord extends DnsRecordInput {

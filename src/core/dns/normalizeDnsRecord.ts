@@ -100,6 +100,9 @@ export function toReplacementInput(current: DnsRecord, after: NormalizedDnsRecor
     ...toCreateInput(after),
     tags: current.tags,
     settings: hasSettings ? settings : undefined,
+    private_routing: ['A', 'AAAA'].includes(after.answer.type)
+      ? current.private_routing
+      : undefined,
   };
 }
 
@@ -108,5 +111,15 @@ export function toRestoreInput(record: DnsRecord): DnsRecordInput {
   const { type, name, ttl, content, data, priority, comment = '', tags, settings } = record;
   const proxied = isProxiableDnsType(type) ? record.proxied : undefined;
   const value = data ? { data } : { content, priority };
-  return { ...value, type, name, ttl, proxied, comment, tags, settings };
+  return {
+    ...value,
+    type,
+    name,
+    ttl,
+    proxied,
+    comment,
+    tags,
+    settings,
+    private_routing: record.private_routing,
+  };
 }

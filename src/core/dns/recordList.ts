@@ -1,5 +1,5 @@
 import { formatHostname } from '../network/hostname';
-import { filterBySearchText } from '../text/search';
+import { splitSearchWords } from '../text/search';
 import { EDITABLE_DNS_TYPES, isEditableDnsType, type DnsRecord } from './dnsRecord';
 import type { DnsAnswer } from './normalizeDnsRecord';
 import { unquoteTxtContent } from './txtContent';
@@ -8,6 +8,7 @@ import { unquoteTxtContent } from './txtContent';
 export interface RecordListEntry {
   record: DnsRecord;
   formattedAnswer: string;
+  /** In lowercase. */
   searchText: string;
   sortKey: string;
 }
@@ -57,7 +58,8 @@ export function createRecordList(
     return {
       record,
       formattedAnswer,
-      searchText: `${name} ${displayName === name ? '' : displayName} ${formattedAnswer} ${comment}`,
+      searchText:
+        `${name} ${displayName === name ? '' : displayName} ${formattedAnswer} ${comment}`.toLowerCase(),
       sortKey: `${getNameRank(name, zoneName)}${name} ${getTypeSortKey(type)} ${formattedAnswer}`,
     };
   });
@@ -75,12 +77,16 @@ export function filterRecordList(
   searchText: string,
   type?: string,
 ): readonly RecordListEntry[] {
-  return filterBySearchText(
-    type === undefined ? entries : entries.filter(({ record }) => record.type === type),
+  const words = splitSearchWords(
     searchText
       .normalize()
       .replace(/["“”]/g, '')
       .replace(/([a-z])\.\s*$/i, '$1'),
-    entry => entry.searchText,
   );
+  let matches = type === undefined ? entries : entries.filter(({ record }) => record.type === type);
+  for (const word of words) {
+    matches = matches.filter(entry => entry.searchText.includes(word));
+  }
+  // The same array spares the list a layout pass when a text such as "." matches every record.
+  return matches.length === entries.length ? entries : matches;
 }

@@ -3,6 +3,8 @@ import { removeInvisibleCharacters } from '../text/invisibleCharacters';
 // The provider splits a longer string into strings of this length.
 const MAX_STRING_LENGTH = 255;
 const QUOTED_STRING_PATTERN = /"(?:[^"\\]|\\.)*"/g;
+// One quoted string of printable ASCII, without a quote or a backslash inside.
+const PLAIN_STRING_PATTERN = /^"[ !#-[\]-~]+"$/;
 const PUBLIC_KEY_PATTERN = /\bp=[A-Za-z0-9+/]{16}/;
 
 /** Undoes what documents and emails do to a value: typographic quotes and wrapped lines. */
@@ -54,6 +56,14 @@ export function getTxtValue(input: string): string | null {
 
 /** Removes the quotes of `content`, unless quoting the result again would change the record. */
 export function unquoteTxtContent(content: string): string {
+  // The list calls this for every TXT record, and the general case parses `content` three times.
+  if (PLAIN_STRING_PATTERN.test(content)) {
+    const plainValue = content.slice(1, -1);
+    return plainValue === plainValue.trim() ? plainValue : content;
+  }
   const value = getTxtValue(content);
+  if (value === content) {
+    return content;
+  }
   return value && quoteTxtContent(value) === quoteTxtContent(content) ? value : content;
 }

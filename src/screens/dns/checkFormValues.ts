@@ -8,7 +8,7 @@ import {
 } from '../../core/dns/validateDnsRecord';
 import type { Zone } from '../../core/zone/zone';
 import { getTranslator } from '../../i18n';
-import { splitPastedContent, toDraft, type RecordFormValues } from './formValues';
+import { expandApexTarget, splitPastedContent, toDraft, type RecordFormValues } from './formValues';
 
 const t = getTranslator('dns');
 
@@ -61,7 +61,7 @@ export function checkFormValues(
   formValues: RecordFormValues,
   { zone, otherRecords, savedValues }: FormContext,
 ): FormCheck {
-  const values = splitPastedContent(formValues);
+  const values = expandApexTarget(splitPastedContent(formValues), zone.name);
   const draft = toDraft(values);
   const record = normalizeDnsRecord(draft, zone.name);
   const errors: FormCheck['errors'] = {};

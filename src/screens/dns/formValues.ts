@@ -65,6 +65,14 @@ export function splitPastedContent(values: RecordFormValues): RecordFormValues {
   return data === null ? values : applyRecordData(values, data);
 }
 
+/** Setup instructions write `@` for a target that is the zone's own name. */
+export function expandApexTarget(values: RecordFormValues, zoneName: string): RecordFormValues {
+  const isApexTarget =
+    ['CNAME', 'MX', 'SRV'].includes(values.type) &&
+    removeInvisibleCharacters(values.content).trim() === '@';
+  return isApexTarget ? { ...values, content: zoneName } : values;
+}
+
 function toNameText(name: string, zoneName: string): string {
   if (name === zoneName) {
     return '@';

@@ -14,6 +14,7 @@ interface DnsRecordResponse {
   comment?: string | null;
   tags?: string[] | null;
   settings?: Record<string, unknown> | null;
+  private_routing?: boolean | null;
   modified_on?: string | null;
   meta?: { read_only?: boolean; email_routing?: boolean; origin_worker_id?: string } | null;
 }
@@ -55,6 +56,7 @@ function toDnsRecord(zoneId: string, response: DnsRecordResponse): DnsRecord {
     comment: response.comment || undefined,
     tags: tags?.length ? tags : undefined,
     settings: settings && Object.keys(settings).length > 0 ? settings : undefined,
+    private_routing: response.private_routing || undefined,
     modifiedOn: response.modified_on ?? undefined,
     managedBy: getManagingProduct(response),
   };
