@@ -56,6 +56,10 @@ export function DeviceFrame({ children }: PropsWithChildren): ReactElement {
     Object.entries(variables).forEach(([name, value]) =>
       document.body.style.setProperty(`--${name}`, `${value}px`),
     );
+    // `KeyboardAwareScrollView` does this on a phone. A sheet has none, so it is left as it is.
+    if (hasKeyboard && !document.activeElement?.closest('[aria-modal]')) {
+      document.activeElement?.scrollIntoView({ block: 'nearest' });
+    }
   }, [hasKeyboard, height, isFramed, left, top, width]);
 
   return (

@@ -1,7 +1,7 @@
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   HStack,
@@ -22,6 +22,8 @@ import { ZONE_TAB_NAMES } from './zoneTabs';
 
 const t = getTranslator('zones');
 
+/** In a shorter window, the keyboard and the tabs leave the purge editor under five lines. */
+const MIN_HEIGHT_FOR_TABS_WITH_EDITOR = 640;
 const TAB_OPTIONS = ZONE_TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }));
 
 interface ZoneHeaderProps extends ZoneTabProps {
@@ -52,10 +54,13 @@ export function ZoneHeader(props: ZoneHeaderProps): ReactElement {
   const hasPageTitle = use(PageTitleContext);
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
   const isCompact = useWindowLayout().isShort || isKeyboardOpen;
+  const { height } = useSafeAreaFrame();
+  const areTabsHidden =
+    isKeyboardOpen && activeTab === 'Cache' && height < MIN_HEIGHT_FOR_TABS_WITH_EDITOR;
   return (
     <VStack style={[styles.header, useScreenPadding()]}>
       {hasPageTitle && <ZonePageTitle {...props} />}
-      <VStack gap="sm" style={isCompact && styles.compactRow}>
+      <VStack gap="sm" style={[isCompact && styles.compactRow, areTabsHidden && styles.hidden]}>
         <HealthStrip
           zone={zone}
           scope={scope}
@@ -75,4 +80,5 @@ const styles = StyleSheet.create({
   pageTitle: { minHeight: sizes.touchTarget },
   // The health button is wider than its icon, which leaves the gap.
   compactRow: { flexDirection: 'row', columnGap: spacing.none },
+  hidden: { display: 'none' },
 });
