@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 import { CrashBoundary, SheetQueueProvider } from './components';
 import { ServicesContext } from './context/ServicesContext';
 import { ToastProvider } from './context/ToastContext';
-import { useAppDispatch, useAppSelector, useToast } from './hooks';
+import { useAppDispatch, useAppSelector, useServices, useToast } from './hooks';
 import { getTranslator } from './i18n';
 import { PrivacyGuard } from './screens/device/PrivacyGuard';
 import type { AppServices } from './services/appServices';
@@ -73,8 +73,15 @@ function StorageEffects(): null {
 }
 
 function PreferenceProviders({ children }: PropsWithChildren): ReactElement {
+  const { appearance } = useServices();
+  const theme = useAppSelector(state => state.preferences.theme);
+
+  useEffect(() => {
+    appearance.setColorScheme(theme);
+  }, [appearance, theme]);
+
   return (
-    <ThemeProvider theme={useAppSelector(state => state.preferences.theme)}>
+    <ThemeProvider theme={theme}>
       <PrivacyGuard>
         <ToastProvider>
           <StorageEffects />

@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { render, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 import { CaptureProtection } from 'react-native-capture-protection';
 import { exists, mkdir, unlink, writeFile } from 'react-native-fs';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -46,6 +46,17 @@ test('targets the Cloudflare API with a 15 s timeout', () => {
     providerBaseUrl: 'https://api.cloudflare.com/client/v4',
     requestTimeoutMs: 15_000,
   });
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('sets the native color scheme for the %s theme to %s', (theme, colorScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  services.appearance.setColorScheme(theme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(colorScheme);
 });
 
 describe('keyValueStorage', () => {

@@ -49,6 +49,7 @@ export function createFakeServices(providerBaseUrl: string): FakeServices {
     fileSharing: createFakeFileSharing(),
     notifications: createFakeNotifications(),
     screenProtection: createFakeScreenProtection(),
+    appearance: { setColorScheme: () => undefined },
     clock,
     billing: createFakeBilling(clock),
     isAdLoaded,

@@ -24,6 +24,7 @@ export function createEnvironments(): Environments {
   const realApi = createNativeServices();
   const standIns = {
     ...createFakeServices(FAKE_PROVIDER_URL),
+    appearance: realApi.appearance,
     SafeAreaProvider: realApi.SafeAreaProvider,
   };
   const fakeProvider = {

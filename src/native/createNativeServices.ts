@@ -1,5 +1,6 @@
 import type { AppServices } from '../services/appServices';
 import { AdSlot } from './AdSlot';
+import { appearance } from './appearance';
 import { appLifecycle } from './appLifecycle';
 import { billing } from './billing';
 import { biometrics } from './biometrics';
@@ -29,6 +30,7 @@ export function createNativeServices(): AppServices {
     fileSharing,
     notifications: createNotifications(),
     screenProtection,
+    appearance,
     clock: systemClock,
     billing,
     AdSlot,

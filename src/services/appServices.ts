@@ -93,6 +93,11 @@ export interface ScreenProtection {
   setCaptureBlocked(isBlocked: boolean): Promise<void>;
 }
 
+export interface Appearance {
+  /** Sets the color scheme of what the system draws: the keyboard, headers and menus. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface Clock {
   /** Wall-clock time in milliseconds since the Unix epoch. */
   getTime(): number;
@@ -132,6 +137,7 @@ export interface AppServices {
   fileSharing: FileSharing;
   notifications: Notifications;
   screenProtection: ScreenProtection;
+  appearance: Appearance;
   clock: Clock;
   billing: Billing;
   AdSlot: AdSlot;
