@@ -7,12 +7,22 @@ import { getTranslator } from '../../i18n';
 
 const t = getTranslator('forms');
 
+interface DiscardGuardProps {
+  isActive: boolean;
+  /** Keeps the screen without asking: closing it would not cancel the request, only lose its result. */
+  isSending?: boolean;
+}
+
 /** While `isActive`, asks before its screen is removed by Cancel, the back button or a link. */
-export function DiscardGuard({ isActive }: { isActive: boolean }): ReactElement {
+export function DiscardGuard({ isActive, isSending = false }: DiscardGuardProps): ReactElement {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const confirmedAction = useRef<NavigationAction>(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isActive || isSending, ({ data }) => {
+    if (!isSending) {
+      setBlockedAction(data.action);
+    }
+  });
 
   return (
     <ConfirmDialog

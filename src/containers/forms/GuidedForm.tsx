@@ -94,8 +94,9 @@ export function GuidedForm<Values extends FieldValues, Result>(
 
   async function submitValues(submittedValues: Values): Promise<void> {
     const failure = await submission.submit(submittedValues);
+    // Only Review says that a change was, or may have been, applied.
     const location =
-      failure && !failure.isPartlyApplied
+      failure && !failure.isPartlyApplied && !failure.error.isOutcomeUnknown
         ? locateError?.(failure.error, submittedValues)
         : undefined;
     if (failure && location && openStepOfField(location.fieldName)) {
@@ -192,6 +193,7 @@ export function GuidedForm<Values extends FieldValues, Result>(
       {hasProgress && <StepProgress {...progress} />}
       <FormProvider {...form}>{renderPage()}</FormProvider>
       <DiscardGuard
+        isSending={state.status === 'sending'}
         isActive={!hasSucceeded && getChangedKeys(submission.baseValues, values).length > 0}
       />
     </ModalFrame>
