@@ -4,7 +4,6 @@ import { DeviceProviders, StoreProviders } from './AppProviders';
 import { Screen } from './components';
 import { useServices } from './hooks';
 import { RootNavigator } from './navigation/RootNavigator';
-import { ActivityRepairDialog } from './screens/device/ActivityRepairDialog';
 import { CaptureBlocker } from './screens/device/CaptureBlocker';
 import { StorageErrorScreen } from './screens/device/StorageErrorScreen';
 import type { AppServices } from './services/appServices';
@@ -35,7 +34,6 @@ function AppContent(): ReactElement {
       <StoreProviders store={store}>
         <CaptureBlocker />
         <RootNavigator />
-        <ActivityRepairDialog />
       </StoreProviders>
     );
   }

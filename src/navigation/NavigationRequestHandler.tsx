@@ -14,18 +14,29 @@ import { useNavigationRequests } from './useNavigationRequests';
 const t = getTranslator('device');
 const tForms = getTranslator('forms');
 
-/**
- * Holds the pending request behind the Lock Screen and an open dialog. It asks about edited forms
- * itself, because a connection or account switch removes screens without a `beforeRemove` event.
- */
-export function NavigationRequestHandler(): ReactElement {
-  const dispatch = useAppDispatch();
+function useHasEditedForm(): boolean {
+  return Object.keys(usePreventRemoveContext().preventedRoutes).length > 0;
+}
+
+/** Holds the pending request behind the Lock Screen, an open dialog and an edited form. */
+export function NavigationRequestHandler(): null {
   const request = useAppSelector(state => state.navigationRequest.pending);
   const mayRequireUnlock = useAppSelector(selectMayRequireUnlock);
   const hasOpenSheet = useHasOpenSheet();
-  const hasEditedForm = Object.keys(usePreventRemoveContext().preventedRoutes).length > 0;
-  const [isDiscardConfirmed, setIsDiscardConfirmed] = useState(false);
+  const hasEditedForm = useHasEditedForm();
   useNavigationRequests(mayRequireUnlock || hasOpenSheet || hasEditedForm ? null : request);
+  return null;
+}
+
+/**
+ * Asks before the pending request discards an edited form. `DiscardGuard` cannot, because a
+ * connection or account switch removes screens without a `beforeRemove` event.
+ */
+export function DiscardForRequestDialog(): ReactElement {
+  const dispatch = useAppDispatch();
+  const request = useAppSelector(state => state.navigationRequest.pending);
+  const hasEditedForm = useHasEditedForm();
+  const [isDiscardConfirmed, setIsDiscardConfirmed] = useState(false);
 
   return (
     <ConfirmDialog

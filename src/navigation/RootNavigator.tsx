@@ -1,15 +1,21 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useMemo, type ReactElement } from 'react';
 
 import { useWindowLayout } from '../components';
 import { useAppSelector } from '../hooks';
-import { motion, palettes, ThemeContext, type ColorScheme } from '../theme';
 import { OnboardingScreen } from '../screens/connect/OnboardingScreen';
+import { ActivityRepairDialog } from '../screens/device/ActivityRepairDialog';
+import { motion, palettes, ThemeContext, type ColorScheme } from '../theme';
 import type { AppRoutes } from '../types/routes';
 import { useDeepLinks } from './linking';
 import { MainTabs } from './MainTabs';
-import { NavigationRequestHandler } from './NavigationRequestHandler';
+import { DiscardForRequestDialog, NavigationRequestHandler } from './NavigationRequestHandler';
 import { renderRouteBoundary } from './RouteBoundary';
 import { MODAL_SCREENS } from './screens';
 
@@ -39,6 +45,25 @@ function MainScreen(): ReactElement {
   );
 }
 
+/** They belong to the topmost route, because iOS presents no dialog from below a modal route. */
+function AppDialogs(): ReactElement | null {
+  return useIsFocused() ? (
+    <>
+      <ActivityRepairDialog />
+      <DiscardForRequestDialog />
+    </>
+  ) : null;
+}
+
+function renderRootRoute(props: { children: ReactElement }): ReactElement {
+  return (
+    <>
+      {renderRouteBoundary(props)}
+      <AppDialogs />
+    </>
+  );
+}
+
 export function RootNavigator(): ReactElement {
   const colorScheme = use(ThemeContext);
   const theme = useMemo(() => createNavigationTheme(colorScheme), [colorScheme]);
@@ -49,7 +74,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={renderRouteBoundary} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderRootRoute} screenOptions={{ headerShown: false }}>
         {connectionId === null ? (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         ) : (
@@ -58,7 +83,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Main" component={MainScreen} options={{ animation: 'fade' }} />
             <Stack.Group
               screenOptions={{
-                // A contained modal stays under the toast and the privacy cover on iOS.
+                // Transparent, because on a tablet `ModalFrame` is a card above the tabs.
                 presentation: 'containedTransparentModal',
                 animation: isTwoPane ? 'fade' : 'slide_from_bottom',
                 animationDuration: motion.durationMs,

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
-import { useScreenPadding } from './layout';
+import { useScreenPadding, useWindowLayout } from './layout';
 import { ScreenFrame, useRefreshControl, type ScreenOptions } from './ScreenFrame';
 
 interface ScreenProps extends ScreenOptions {
@@ -23,11 +23,12 @@ export function Screen({
   const sidePadding = useScreenPadding(maxContentWidth);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isShort } = useWindowLayout();
   const paddingBottom = spacing.screen + (footer ? 0 : insets.bottom);
   return (
     <ScreenFrame footer={footer} hasTopInset={hasTopInset} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={(isShort ? 0 : footerHeight) + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, sidePadding, { paddingBottom }]}

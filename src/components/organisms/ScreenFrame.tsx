@@ -4,10 +4,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, sizes, spacing, useColors } from '../../theme';
-import { usePane, useScreenPadding } from './layout';
+import { usePane, useScreenPadding, useWindowLayout } from './layout';
 
 export interface ScreenOptions {
-  /** The main action. It stays above the safe area and the keyboard. */
+  /** The main action. It stays above the safe area and, unless the window is short, the keyboard. */
   footer?: ReactNode;
   /** Set it on a screen without a navigation header. */
   hasTopInset?: boolean;
@@ -52,12 +52,16 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const sidePadding = useScreenPadding();
   const { bottomOffset } = usePane();
+  const { isShort } = useWindowLayout();
   const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.md);
   return (
     <View style={[styles.frame, hasTopInset && { paddingTop: Math.max(insets.top, spacing.sm) }]}>
       {children}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomOffset + paddingBottom - spacing.md }}>
+        <KeyboardStickyView
+          enabled={!isShort}
+          offset={{ opened: bottomOffset + paddingBottom - spacing.md }}
+        >
           <View
             onLayout={event => onFooterHeightChange?.(event.nativeEvent.layout.height)}
             style={[styles.footer, sidePadding, { paddingBottom }]}

@@ -2,11 +2,12 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -14,6 +15,9 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { motion, useColors } from '../../theme';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { SheetQueueProvider, SheetSuppressionContext, useIsFirstInSheetQueue } from './sheetQueue';
+
+// iOS reports no dismissal for a modal that another view controller has already dismissed.
+const DISMISSAL_TIMEOUT_MS = 500;
 
 export interface SheetProps extends SheetPanelProps {
   isVisible: boolean;
@@ -36,6 +40,8 @@ export function Sheet({
   const durationMs = useReducedMotion() ? 1 : motion.durationMs;
   const isSuppressed = use(SheetSuppressionContext);
   const [isPresented, setIsPresented] = useState(false);
+  const [isAwaitingDismissal, setIsAwaitingDismissal] = useState(false);
+  const hasViewController = useRef(false);
   const isFirstInQueue = useIsFirstInSheetQueue(isVisible || isPresented);
 
   if (isVisible && isFirstInQueue && !isPresented) {
@@ -44,15 +50,34 @@ export function Sheet({
 
   function finishHiding(): void {
     setIsPresented(false);
+    setIsAwaitingDismissal(false);
     onHidden?.();
   }
 
+  // iOS dismisses the view controller after the animation. Until then it presents no other sheet,
+  // and opening or closing a modal route can leave react-native-screens stuck in its transition.
+  function handleAnimationEnd(): void {
+    if (hasViewController.current) {
+      setIsAwaitingDismissal(true);
+    } else {
+      finishHiding();
+    }
+  }
+
+  const finishHidingFromEffect = useEffectEvent(finishHiding);
+  useEffect(() => {
+    if (!isAwaitingDismissal) {
+      return undefined;
+    }
+    const timer = setTimeout(() => finishHidingFromEffect(), DISMISSAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isAwaitingDismissal]);
+
   // A suppressed sheet has no modal to report the end of its animation.
-  const finishHidingWithoutAnimation = useEffectEvent(finishHiding);
   const isClosedWhileSuppressed = isSuppressed && isPresented && !isVisible;
   useEffect(() => {
     if (isClosedWhileSuppressed) {
-      finishHidingWithoutAnimation();
+      finishHidingFromEffect();
     }
   }, [isClosedWhileSuppressed]);
 
@@ -70,7 +95,12 @@ export function Sheet({
       isVisible={isVisible}
       aria-label={accessibilityLabel ?? panelProps.title}
       onBackButtonPress={panelProps.onClose}
-      onModalHide={finishHiding}
+      onShow={() => {
+        hasViewController.current = Platform.OS === 'ios';
+      }}
+      onModalHide={handleAnimationEnd}
+      onDismiss={isAwaitingDismissal ? finishHiding : undefined}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationIn="fadeInUp"
       animationOut="fadeOutDown"
       animationInTiming={durationMs}

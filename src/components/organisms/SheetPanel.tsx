@@ -1,16 +1,17 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getTranslator } from '../../i18n';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Text } from '../atoms/Text';
 import { useWindowInsets, useWindowLayout } from './layout';
+import { SheetScrollView } from './SheetScrollView';
 
 const t = getTranslator('common');
 
@@ -34,7 +35,9 @@ export function SheetPanel({
 }: PropsWithChildren<SheetPanelProps>): ReactElement {
   const styles = useStyles();
   const insets = useWindowInsets();
-  const { isTwoPane: isCentered } = useWindowLayout();
+  const { isTwoPane: isCentered, isShort } = useWindowLayout();
+  // In a short window a fixed footer would take all the space that the keyboard leaves.
+  const isFooterFixed = !useKeyboardState(state => state.isVisible) || !isShort;
   const dragGesture = usePanGesture({
     runOnJS: true,
     onDeactivate: event => {
@@ -75,18 +78,14 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              style={styles.body}
-              contentContainerStyle={styles.content}
-            >
+            <SheetScrollView style={styles.body} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+              {!isFooterFixed && footer}
+            </SheetScrollView>
           ) : (
             <View style={[styles.body, styles.content]}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer && isFooterFixed ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>

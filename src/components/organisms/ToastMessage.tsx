@@ -1,9 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { createContext, use, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { createThemedStyles, motion, radius, sizes, spacing } from '../../theme';
 import { Icon } from '../atoms/Icon';
@@ -15,12 +16,17 @@ export interface ToastMessageProps {
   variant: 'success' | 'failure';
 }
 
+/** While `true`, a toast stays in the app's own view, which the Lock Screen or privacy cover hides. */
+export const ToastSuppressionContext = createContext(false);
+
 /** Floats at the top, where it covers neither a footer nor the keyboard. */
 export function ToastMessage({ message, variant }: ToastMessageProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSuppressed = use(ToastSuppressionContext);
   useAnnouncement(message);
-  return (
+
+  const toast = (
     <View style={[styles.overlay, { top: insets.top + spacing.xs }]}>
       <Animated.View
         role="status"
@@ -33,6 +39,14 @@ export function ToastMessage({ message, variant }: ToastMessageProps): ReactElem
         </Text>
       </Animated.View>
     </View>
+  );
+  // On iOS a sibling view would stay below sheets and modal routes.
+  return Platform.OS === 'ios' && !isSuppressed ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
+  ) : (
+    toast
   );
 }
 

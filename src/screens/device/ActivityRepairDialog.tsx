@@ -4,6 +4,7 @@ import { Banner, ConfirmDialog } from '../../components';
 import { useAppDispatch, useAppSelector, useExclusiveTask, useToast } from '../../hooks';
 import { getTranslator } from '../../i18n';
 import { repairActivity } from '../../store/activity/loadActivity';
+import { activityRepairDismissed } from '../../store/persistence/storageStatusSlice';
 
 const t = getTranslator('device');
 
@@ -13,8 +14,7 @@ export function ActivityRepairDialog(): ReactElement {
   const showToast = useToast();
   const { isRunning, runTask } = useExclusiveTask();
   const isUnreadable = useAppSelector(state => state.activity.status === 'unreadable');
-  const failureCount = useAppSelector(state => state.storageStatus.activityReadFailureCount);
-  const [dismissedFailureCount, setDismissedFailureCount] = useState(0);
+  const isDismissed = useAppSelector(state => state.storageStatus.isActivityRepairDismissed);
   const [hasRepairFailed, setHasRepairFailed] = useState(false);
 
   async function repairLog(): Promise<void> {
@@ -27,7 +27,7 @@ export function ActivityRepairDialog(): ReactElement {
 
   return (
     <ConfirmDialog
-      isVisible={isUnreadable && failureCount > dismissedFailureCount}
+      isVisible={isUnreadable && !isDismissed}
       isDestructive
       isConfirming={isRunning}
       title={t('activityRepair.title')}
@@ -35,7 +35,7 @@ export function ActivityRepairDialog(): ReactElement {
       confirmLabel={t('activityRepair.confirm')}
       cancelLabel={t('activityRepair.cancel')}
       onConfirm={() => void runTask(repairLog)}
-      onClose={() => setDismissedFailureCount(failureCount)}
+      onClose={() => dispatch(activityRepairDismissed())}
       onHidden={() => setHasRepairFailed(false)}
     >
       {hasRepairFailed && <Banner isAlert tone="danger" message={t('activityRepair.failed')} />}

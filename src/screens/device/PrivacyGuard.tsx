@@ -6,6 +6,7 @@ import {
   AnnouncementSuppressionContext,
   AppMark,
   SheetSuppressionContext,
+  ToastSuppressionContext,
   VStack,
 } from '../../components';
 import { useAppSelector } from '../../hooks';
@@ -55,7 +56,7 @@ export function PrivacyGuard({ children }: PropsWithChildren): ReactElement {
       >
         <SheetSuppressionContext value={mayRequireUnlock}>
           <AnnouncementSuppressionContext value={mayRequireUnlock}>
-            {children}
+            <ToastSuppressionContext value={isCovered}>{children}</ToastSuppressionContext>
           </AnnouncementSuppressionContext>
         </SheetSuppressionContext>
       </View>

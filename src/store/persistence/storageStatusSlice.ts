@@ -4,17 +4,20 @@ import { activityReadFailed } from '../activity/activitySlice';
 
 export const storageStatusSlice = createSlice({
   name: 'storageStatus',
-  initialState: { writeFailureCount: 0, activityReadFailureCount: 0 },
+  initialState: { writeFailureCount: 0, isActivityRepairDismissed: false },
   reducers: {
     storageWriteFailed(state) {
       state.writeFailureCount += 1;
     },
+    activityRepairDismissed(state) {
+      state.isActivityRepairDismissed = true;
+    },
   },
   extraReducers(builder) {
     builder.addCase(activityReadFailed, state => {
-      state.activityReadFailureCount += 1;
+      state.isActivityRepairDismissed = false;
     });
   },
 });
 
-export const { storageWriteFailed } = storageStatusSlice.actions;
+export const { activityRepairDismissed, storageWriteFailed } = storageStatusSlice.actions;
