@@ -153,7 +153,7 @@ export function DnsRecordForm(props: DnsRecordFormProps): ReactElement {
   return (
     <FormProvider {...form}>
       {renderPage()}
-      <DiscardGuard isActive={hasEdits && !hasSucceeded} />
+      <DiscardGuard isActive={hasEdits && !hasSucceeded} isSending={state.status === 'sending'} />
     </FormProvider>
   );
 }
