@@ -5,6 +5,7 @@ import type { Permission } from '../../core/permissions/permission';
 import type { ProviderScope } from '../../core/scope/providerScope';
 import type { ProviderClient } from '../../services/provider/client';
 import type { QueryReference } from '../queries/defineProviderQuery';
+import type { AppDispatch } from '../storeTypes';
 
 /** One write to the provider, and how the activity log describes it. */
 export interface Change<Result = unknown> extends Pick<
@@ -22,7 +23,7 @@ export interface Change<Result = unknown> extends Pick<
   /** The request holds a sensitive value, also where `fieldChanges` does not list it. */
   hasSensitiveValue?: boolean;
   invalidates: readonly QueryReference[];
-  sendRequest(client: ProviderClient): Promise<Result>;
+  sendRequest(client: ProviderClient, dispatch: AppDispatch): Promise<Result>;
   createUndo?(result: Result): UndoRecord | undefined;
 }
 

@@ -101,7 +101,7 @@ function sendChange<Result>(change: Change<Result>): AppThunk<Promise<ChangeOutc
     );
     let outcome: ChangeOutcome<Result>;
     try {
-      outcome = { status: 'success', result: await change.sendRequest(client) };
+      outcome = { status: 'success', result: await change.sendRequest(client, dispatch) };
     } catch (caughtError) {
       const error = toProviderError(caughtError);
       // An accepted write proves `permission`, so a later denial concerns another one.

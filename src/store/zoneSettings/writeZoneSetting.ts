@@ -1,9 +1,9 @@
 import { ProviderRequestError, toProviderError } from '../../core/errors/providerError';
 import type { ZoneScope } from '../../core/scope/providerScope';
 import type { ProviderClient } from '../../services/provider/client';
-import { getZoneSetting, updateZoneSetting } from '../../services/provider/zoneSettings';
+import { getZoneSetting } from '../../services/provider/zoneSettings';
 import type { AppThunk } from '../storeTypes';
-import { zoneChoicesChanged } from '../zones/zoneChoicesSlice';
+import { applySettingTransition } from './applySettingTransition';
 import { zoneSettingQuery } from './zoneSettingQuery';
 
 export interface ZoneSettingWrite {
@@ -33,18 +33,11 @@ export function writeZoneSetting(
     if (isEdited && before !== cachedValue && before !== value) {
       throw new ProviderRequestError({ kind: 'conflict' });
     }
-    // Stored before the write, because a write that times out may still be applied.
-    if (value === 'under_attack' && before !== value) {
-      dispatch(zoneChoicesChanged({ scope, choices: { securityLevelBeforeUnderAttack: before } }));
-    }
     try {
-      const updated = await updateZoneSetting(client, scope.zoneId, settingId, value);
+      const updated = await dispatch(
+        applySettingTransition(client, scope, { settingId, before, after: value }),
+      );
       await dispatch(zoneSettingQuery.setData(args, updated));
-      if (before === 'under_attack' && value !== before) {
-        dispatch(
-          zoneChoicesChanged({ scope, choices: { securityLevelBeforeUnderAttack: undefined } }),
-        );
-      }
       return { settingId, before, after: updated.value };
     } catch (error) {
       if (toProviderError(error).isOutcomeUnknown) {

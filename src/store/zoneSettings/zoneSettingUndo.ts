@@ -1,6 +1,7 @@
 import type { ZoneScope } from '../../core/scope/providerScope';
-import { getZoneSetting, updateZoneSetting } from '../../services/provider/zoneSettings';
+import { getZoneSetting } from '../../services/provider/zoneSettings';
 import { assertUnchanged, defineUndoHandler } from '../changes/undoHandler';
+import { applySettingTransition } from './applySettingTransition';
 import { zoneSettingQuery } from './zoneSettingQuery';
 
 interface ZoneSettingUndoPayload {
@@ -11,12 +12,14 @@ interface ZoneSettingUndoPayload {
 
 export const zoneSettingUndo = defineUndoHandler(
   'zoneSetting',
-  ({ settingId, before, after }: ZoneSettingUndoPayload, { zoneId }: ZoneScope) => ({
+  ({ settingId, before, after }: ZoneSettingUndoPayload, scope: ZoneScope) => ({
     permission: 'zoneSettings.edit',
     invalidates: [zoneSettingQuery],
-    async sendRequest(client) {
-      assertUnchanged(after, (await getZoneSetting(client, zoneId, settingId)).value);
-      return updateZoneSetting(client, zoneId, settingId, before);
+    async sendRequest(client, dispatch) {
+      assertUnchanged(after, (await getZoneSetting(client, scope.zoneId, settingId)).value);
+      return dispatch(
+        applySettingTransition(client, scope, { settingId, before: after, after: before }),
+      );
     },
   }),
 );

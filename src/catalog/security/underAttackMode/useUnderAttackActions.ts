@@ -3,12 +3,16 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 
 import { useConfirmChange } from '../../../containers';
 import type { ZoneScope } from '../../../core/scope/providerScope';
-import { useAppDispatch, useAppSelector, useScopeNames } from '../../../hooks';
+import { useAppSelector, useScopeNames } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatOnOff, formatUnknownValue } from '../../../i18n/format';
-import { getZoneSetting, updateZoneSetting } from '../../../services/provider/zoneSettings';
+import { getZoneSetting } from '../../../services/provider/zoneSettings';
 import type { Change } from '../../../store/changes/change';
-import { selectZoneChoices, zoneChoicesChanged } from '../../../store/zones/zoneChoicesSlice';
+import { selectZoneChoices } from '../../../store/zones/zoneChoicesSlice';
+import {
+  applySettingTransition,
+  storePreviousSecurityLevel,
+} from '../../../store/zoneSettings/applySettingTransition';
 import { zoneSettingQuery } from '../../../store/zoneSettings/zoneSettingQuery';
 import { zoneSettingUndo } from '../../../store/zoneSettings/zoneSettingUndo';
 import type { SettingTransition } from '../../shared/settings';
@@ -20,11 +24,7 @@ const t = getTranslator('underAttackMode');
 const FALLBACK_LEVEL = 'medium';
 
 /** The result is `undefined` when the mode was already in the requested state. */
-function buildLevelChange(
-  scope: ZoneScope,
-  level: string,
-  storePreviousLevel: (previousLevel: string | undefined) => void,
-): Change<SettingTransition | undefined> {
+function buildLevelChange(scope: ZoneScope, level: string): Change<SettingTransition | undefined> {
   const isTurningOn = level === UNDER_ATTACK_LEVEL;
   return {
     scope,
@@ -35,24 +35,20 @@ function buildLevelChange(
       { label: t('title'), before: formatOnOff(!isTurningOn), after: formatOnOff(isTurningOn) },
     ],
     invalidates: [zoneSettingQuery],
-    async sendRequest(client) {
+    async sendRequest(client, dispatch) {
       const { value: before } = await getZoneSetting<string>(
         client,
         scope.zoneId,
         SECURITY_LEVEL_ID,
       );
       const needsUpdate = (before === UNDER_ATTACK_LEVEL) !== isTurningOn;
-      // Stored before the request, which the provider may apply even if it times out.
-      if (isTurningOn && needsUpdate) {
-        storePreviousLevel(before);
-      }
+      const transition = { settingId: SECURITY_LEVEL_ID, before, after: level };
       if (needsUpdate) {
-        await updateZoneSetting(client, scope.zoneId, SECURITY_LEVEL_ID, level);
+        await dispatch(applySettingTransition(client, scope, transition));
+      } else if (!isTurningOn) {
+        dispatch(storePreviousSecurityLevel(scope, undefined));
       }
-      if (!isTurningOn) {
-        storePreviousLevel(undefined);
-      }
-      return needsUpdate ? { settingId: SECURITY_LEVEL_ID, before, after: level } : undefined;
+      return needsUpdate ? transition : undefined;
     },
     createUndo: transition => transition && zoneSettingUndo.createRecord(transition),
   };
@@ -62,16 +58,11 @@ export function useUnderAttackActions(scope: ZoneScope): {
   confirmTurnOn: () => void;
   confirmTurnOff: () => void;
 } {
-  const dispatch = useAppDispatch();
   const confirmChange = useConfirmChange();
   const { zoneName } = useScopeNames(scope);
   const previousLevel = useAppSelector(
     state => selectZoneChoices(state, scope)?.securityLevelBeforeUnderAttack ?? FALLBACK_LEVEL,
   );
-
-  function storePreviousLevel(securityLevelBeforeUnderAttack: string | undefined): void {
-    dispatch(zoneChoicesChanged({ scope, choices: { securityLevelBeforeUnderAttack } }));
-  }
 
   return {
     confirmTurnOn: () =>
@@ -83,7 +74,7 @@ export function useUnderAttackActions(scope: ZoneScope): {
         confirmLabel: t('turnOn.action'),
         icon: ShieldAlert,
         isDestructive: true,
-        change: buildLevelChange(scope, UNDER_ATTACK_LEVEL, storePreviousLevel),
+        change: buildLevelChange(scope, UNDER_ATTACK_LEVEL),
         successMessage: t('turnOn.done'),
       }),
     confirmTurnOff: () =>
@@ -93,7 +84,7 @@ export function useUnderAttackActions(scope: ZoneScope): {
         emphasis: [zoneName],
         confirmLabel: t('turnOff.action'),
         icon: ShieldOff,
-        change: buildLevelChange(scope, previousLevel, storePreviousLevel),
+        change: buildLevelChange(scope, previousLevel),
         successMessage: t('turnOff.done'),
       }),
   };
