@@ -2,8 +2,7 @@ import { URL } from 'node:url';
 
 import fc from 'fast-check';
 
-import { formatInputLine } from '../../../src/core/purge/editInputText';
-import { parsePurgeTargets } from '../../../src/core/purge/parsePurgeTargets';
+import { createPurgeParser, parsePurgeTargets } from '../../../src/core/purge/parsePurgeTargets';
 
 fc.configureGlobal({ seed: 3, numRuns: 400 });
 
@@ -22,6 +21,7 @@ const pastedText = fc.oneof(
   { weight: 1, arbitrary: fc.string({ unit: 'binary' }) },
   { weight: 1, arbitrary: fc.webUrl({ withQueryParameters: true, withFragments: true }) },
 );
+const quotedPath = pastedText.map(text => `"/${text}"`);
 const addressMode = fc.constantFrom('files', 'prefixes', 'hosts');
 const anyMode = fc.oneof(addressMode, fc.constant('tags'));
 
@@ -38,11 +38,24 @@ test('never throws', () => {
 
 test('is idempotent', () => {
   fc.assert(
-    fc.property(anyMode, pastedText, (mode, inputText) => {
+    fc.property(anyMode, fc.oneof(pastedText, quotedPath), (mode, inputText) => {
       const targets = parseTargets(mode, inputText);
-      const lines = targets.map(target => formatInputLine(mode, target));
 
-      expect(parseTargets(mode, lines.join('\n'))).toEqual(targets);
+      expect(parseTargets(mode, targets.join('\n'))).toEqual(targets);
+    }),
+  );
+});
+
+test('gives the same entries whatever it has parsed before', () => {
+  const listText = fc
+    .array(fc.constantFrom('URL,Status', 'Pages:', '/a,200', '/a', '/b /a', ''))
+    .map(lines => lines.join('\n'));
+  fc.assert(
+    fc.property(anyMode, listText, listText, (mode, previousText, inputText) => {
+      const parseEntries = createPurgeParser({ ...CONTEXT, mode });
+      parseEntries(previousText);
+
+      expect(parseEntries(inputText)).toEqual(createPurgeParser({ ...CONTEXT, mode })(inputText));
     }),
   );
 });

@@ -1,4 +1,5 @@
-import { parsePurgeEntries, parsePurgeTargets } from '../../../src/core/purge/parsePurgeTargets';
+import { createPurgeParser, parsePurgeTargets } from '../../../src/core/purge/parsePurgeTargets';
+import { getMaxTargetCount } from '../../../src/core/purge/purgeRequest';
 
 const A = 'https://example.com/a';
 const B = 'https://example.com/b';
@@ -40,6 +41,8 @@ describe('URLs', () => {
     ['a JSON array', JSON.stringify([A, B])],
     ['an indented JSON array', JSON.stringify([A, B], null, 2)],
     ['escaped JSON', '["https:\\/\\/example.com\\/a","\\/\\u0062"]'],
+    ['terminal colours', `\u001B[1;32m${A}\u001B[0m\n\u001B[2m/\u001B[22mb\u001B[K`],
+    ['CSS URLs', `url(/a) url(${B});`],
     ['a Python list', `['${A}', '${B}']`],
     ['an unquoted array', `[${A},${B}]`],
     ['a multi-line spreadsheet cell', `"${A}\n${B}"`],
@@ -60,6 +63,8 @@ describe('URLs', () => {
     ['TSV cells', `${A}\t200\n${B}\ttext/html`],
     ['a request body', `{"files":["${A}","${B}"]}`],
     ['HTML', `<loc>${A}</loc> <a href="${B}">Two</a>`],
+    ['HTML with closing tags', `<img src="${A}" /><script src="/b"></script>`],
+    ['a sitemap', `<url><loc>${A}</loc><lastmod>2026-01-08</lastmod></url><loc>${B}</loc>`],
     ['an email address', `ops@example.com wrote ${A} ${B}`],
   ])('finds the URLs beside %s, and reports the rest', (_name, inputText) => {
     expect(parseText(inputText).targets).toEqual([A, B]);
@@ -107,6 +112,8 @@ describe('URLs', () => {
   test.each([
     ['/images/logo.png', '/images/logo.png', []],
     ['example.com', '/', []],
+    ['<loc>https://example.com/a?x=1&amp;y=2</loc>', '/a?x=1&y=2', []],
+    ['/a?x=1&amp;y=2', '/a?x=1&amp;y=2', []],
     ['/app.css.', '/app.css', []],
     ['/font.eot?#iefix', '/font.eot?', []],
     ['/café?q=ü', '/caf%C3%A9?q=%C3%BC', []],
@@ -141,6 +148,7 @@ describe('URLs', () => {
     ['C:\\site\\logo.png', 'invalidAddress'],
     ['pricing', 'ambiguousName'],
     ['archive.zip', 'ambiguousName'],
+    ['"/b,"', 'ambiguousPunctuation'],
     ['build finished', 'noTarget'],
     ['not a url', 'noTarget'],
   ])('rejects %s on its line', (line, code) => {
@@ -193,6 +201,9 @@ test.each([
   ['tags', 'Cache-Tag: home, Product:42,HOME', ['home', 'Product:42'], []],
   ['tags', '["home", "list[0]"]', ['home', 'list[0]'], []],
   ['tags', '- /blog/*\n- “home”', ['/blog/*', 'home'], []],
+  ['tags', '{"tags":["a","b"]}', ['a', 'b'], []],
+  ['tags', JSON.stringify({ tags: ['a', 'b'] }, null, 2), ['a', 'b'], []],
+  ['tags', '< cache-tag: a,b', ['a', 'b'], []],
   ['tags', 'a;b', ['a;b'], ['possiblyJoined']],
   ['tags', 'summer sale', [], ['tagWithSpace']],
   ['tags', 'café', [], ['invalidTag']],
@@ -208,10 +219,11 @@ test.each([
   ['files', '/pricing,200,HIT', '/pricing'],
   ['files', `${A},/b`, `${A}\n/b`],
   ['prefixes', '/blog?page=2', 'example.com/blog'],
+  ['files', `"${A},${B}"`, `${A}\n${B}`],
   ['hosts', 'www', 'www.example.com'],
   ['tags', 'summer sale', 'summer\nsale'],
 ] as const)('suggests a correction for the %s input %s', (mode, inputText, suggestion) => {
-  expect(parsePurgeEntries({ mode, inputText, zoneName: 'example.com' })).toMatchObject([
+  expect(createPurgeParser({ mode, zoneName: 'example.com' })(inputText)).toMatchObject([
     { suggestion },
   ]);
 });
@@ -219,6 +231,14 @@ test.each([
 describe('limits', () => {
   test('accepts 30 targets plus duplicates', () => {
     expect(getCodes(`${createPaths(30)}\n/0`)).toEqual([]);
+  });
+
+  test('reports the 11th URL when each is sent for three device types', () => {
+    const maxTargetCount = getMaxTargetCount({ variant: { deviceType: 'all' } });
+
+    expect(parseText(createPaths(11), { maxTargetCount }).diagnostics).toEqual([
+      { lineNumber: 11, severity: 'error', code: 'tooManyTargets' },
+    ]);
   });
 
   test('reports the 31st target without truncating the list', () => {

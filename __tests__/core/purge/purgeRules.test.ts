@@ -4,7 +4,7 @@ import {
   setsCustomCacheKey,
 } from '../../../src/core/purge/cacheKeyVariant';
 import { replaceEntries } from '../../../src/core/purge/editInputText';
-import { parsePurgeEntries } from '../../../src/core/purge/parsePurgeTargets';
+import { createPurgeParser } from '../../../src/core/purge/parsePurgeTargets';
 import {
   findDnsWarning,
   getProxyStatuses,
@@ -86,7 +86,7 @@ test.each([
 
 test('removing an entry keeps the other values of its line and the other lines', () => {
   const input = { mode: 'files', inputText: '- /a\n/b, /c "/d,"\n\n/e#top', zoneName } as const;
-  const entries = parsePurgeEntries(input);
+  const entries = createPurgeParser(input)(input.inputText);
 
   expect(replaceEntries(input, entries, new Map([[entries[2], '']]))).toBe(
     '- /a\n/b\n"/d,"\n\n/e#top',

@@ -16,6 +16,8 @@ export interface AddressContext {
   zoneName: string;
   defaultHostname: string;
   allowedHostnames: readonly string[];
+  /** Memoized, because the values of a list share a few hosts. */
+  normalizeHostname: typeof normalizeHostname;
 }
 
 function getPrefixBeforeWildcard({ host, pathname }: URL): string {
@@ -102,7 +104,7 @@ function parseAbsoluteAddress(address: string, text: string, context: AddressCon
     return { code: 'wildcardHost' };
   }
   // The host is validated first, because Punycode conversion is quadratic in its length.
-  const hostname = normalizeHostname(host);
+  const hostname = context.normalizeHostname(host);
   const [portAndPath = ''] = remainder.split('#', 1);
   const url = hostname === null ? null : URL.parse(`${scheme}://${hostname}${portAndPath}`);
   if (hostname === null || url === null) {

@@ -3,12 +3,12 @@ import type { ParsedValue } from './purgeEntry';
 const MAX_TAG_LENGTH = 1024;
 const QUOTED_TAG_PATTERN = /^(?:"(.*)"|'(.*)'|`(.*)`|“(.*)”|‘(.*)’)$/;
 
-/** Splits a normalized line that is a list, a `Cache-Tag` header or part of a JSON array. */
+/** Splits a normalized line that is a list, a `Cache-Tag` header or part of a JSON request body. */
 export function splitTags(line: string): string[] {
   return line
-    .replace(/^cache-tag:/i, '')
+    .replace(/^(< )?cache-tag:|^\{?\s*"tags":\s*|^[{}]$/i, '')
     .replace(/^\[(?=\s*(["']|$))/, '')
-    .replace(/(^|["']\s*)\],?$/, '$1')
+    .replace(/(^|["']\s*)\](,| ?\})?$/, '$1')
     .split(/[,\t]/)
     .map(cell => cell.trim().replace(QUOTED_TAG_PATTERN, '$1$2$3$4$5').trim())
     .filter(tag => tag !== '');

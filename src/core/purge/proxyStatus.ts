@@ -1,5 +1,6 @@
 import { isProxiableDnsType, type DnsRecord } from '../dns/dnsRecord';
 import { isHostnameInZone } from '../network/hostname';
+import { memoizeByText } from '../text/memoizeByText';
 import { getSeverity, type PurgeEntry } from './purgeEntry';
 
 /** Whether each record name, wildcards included, is proxied. */
@@ -43,11 +44,13 @@ export function findDnsWarning(
 
 /** A DNS warning replaces a parser warning, because it means that the purge has no effect. */
 export function addDnsWarnings(entries: readonly PurgeEntry[], zoneDns: ZoneDns): PurgeEntry[] {
-  return entries.map(entry =>
-    entry.hostname === undefined || entry.isDuplicate || getSeverity(entry) === 'error'
+  const findWarning = memoizeByText(hostname => findDnsWarning(hostname, zoneDns));
+  return entries.map(entry => {
+    const code = entry.hostname === undefined ? undefined : findWarning(entry.hostname);
+    return code === undefined || entry.isDuplicate || getSeverity(entry) === 'error'
       ? entry
-      : { ...entry, code: findDnsWarning(entry.hostname, zoneDns) ?? entry.code },
-  );
+      : { ...entry, code };
+  });
 }
 
 /** Returns the choices for the host of bare paths: the apex, `www` and every proxied hostname. */

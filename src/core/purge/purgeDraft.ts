@@ -1,5 +1,5 @@
 import { isHostnameInZone } from '../network/hostname';
-import { appendLines, formatInputLine } from './editInputText';
+import { appendLines } from './editInputText';
 import { getTargetHostnames, type PurgeOptions, type PurgeRequest } from './purgeRequest';
 
 /** The unsent input of one purge mode. */
@@ -19,12 +19,11 @@ export function addRequestToDraft(
   zoneName: string,
 ): PurgeDraft {
   const { mode, targets, ...options } = request;
-  const lines = targets.map(target => formatInputLine(mode, target));
   const customHostnames = getTargetHostnames(request).filter(
     hostname => !isHostnameInZone(hostname, zoneName),
   );
   return {
-    inputText: appendLines(draft.inputText, lines),
+    inputText: appendLines(draft.inputText, targets),
     allowedHostnames: [...draft.allowedHostnames, ...customHostnames],
     options,
   };

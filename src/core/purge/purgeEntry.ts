@@ -6,6 +6,7 @@ export const DIAGNOSTIC_SEVERITIES = {
   invalidHostname: 'error',
   unsupportedScheme: 'error',
   ambiguousName: 'error',
+  ambiguousPunctuation: 'error',
   foreignHost: 'error',
   wildcard: 'error',
   wildcardHost: 'error',

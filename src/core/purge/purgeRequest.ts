@@ -28,6 +28,12 @@ export interface PurgeRequest extends PurgeOptions {
   targets: string[];
 }
 
+/** A URL takes one entry of the request per device type, and the limit applies to the entries. */
+export function getMaxTargetCount({ variant }: PurgeOptions): number {
+  const entryCountPerTarget = variant?.deviceType === 'all' ? DEVICE_TYPES.length : 1;
+  return Math.floor(MAX_PURGE_TARGET_COUNT / entryCountPerTarget);
+}
+
 /** Splits a parsed URL, prefix or host target. `path` excludes the query. */
 export function splitTarget(target: string): { hostname: string; port: string; path: string } {
   const [, hostname = '', port = '', path = ''] =

@@ -18,7 +18,11 @@ const MARKDOWN_LINK_PATTERN =
   /(^|[\s,;|(*_])!?\[[^[\]]*\]\(((?:[^\s()]|\([^\s()]*\))+)(?: "[^"]*")?\)/g;
 const SLACK_LINK_PATTERN = /<(https?:[^\s<>|]+)\|[^<>]*>/gi;
 const EMPHASIS_PATTERN = /(^|\s)(\*\*?|__?)([^\s*_.][^\s*]*?)\2(?=[.,;]?(\s|$))/g;
-const MARKUP_TAG_PATTERN = /<\/?(a|br|li|loc|p|td|tr|ul|url|urlset)>/gi;
+const MARKUP_TAG_PATTERN =
+  /<\/?(a|br|changefreq|div|lastmod|li|loc|p|priority|script|span|td|tr|ul|url|urlset) ?\/?>/gi;
+const MARKUP_ADDRESS_PATTERN = /<loc>|\s(href|src)=["']/i;
+const SELF_CLOSING_SLASH_PATTERN = /(["'\s])\/>/g;
+const CSS_URL_PATTERN = /(^|[\s:])url\(([^\s"'()]+)\)/gi;
 const QUOTED_PATTERN =
   /"[^"]*"|'(?:[^']|\b'\b)*'|`[^`]*`|“[^“”]*”|„[^„“]*“|‘(?:[^‘’]|\b’\b)*’|«[^«»]*»|「[^「」]*」|<[^<>]*>/y;
 const WORD_PATTERN = /[\w-]+=(?=['/])|[^\s,;|，、；"](?:(?!https?:\/\/)[^\s,;|，、；"])*/iy;
@@ -38,7 +42,10 @@ function getWordKind(word: string): AddressKind | null {
 }
 
 function removeMarkup(line: string): string {
-  return line
+  // Outside markup, `&amp;` is part of the URL.
+  return (MARKUP_ADDRESS_PATTERN.test(line) ? line.replace(/&amp;/g, '&') : line)
+    .replace(SELF_CLOSING_SLASH_PATTERN, '$1>')
+    .replace(CSS_URL_PATTERN, '$1 "$2"')
     .replace(EMPHASIS_PATTERN, '$1"$3"')
     .replace(MARKDOWN_LINK_PATTERN, '$1"$2"')
     .replace(SLACK_LINK_PATTERN, '"$1"')

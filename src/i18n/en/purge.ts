@@ -110,6 +110,7 @@ export const purge = {
     variantTitle: 'Variant',
     variantHint: 'Only if your cache keeps a copy for each.',
     deviceType: 'Device type',
+    deviceTypeHint: 'With all devices, the limit is {{max}} URLs.',
     deviceTypes: { all: 'All devices', mobile: 'Mobile', tablet: 'Tablet', desktop: 'Desktop' },
     country: 'Country',
     language: 'Language',

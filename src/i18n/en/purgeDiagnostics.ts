@@ -16,6 +16,7 @@ export const purgeDiagnostics = {
     message: 'Only http:// and https:// addresses are cached.',
   },
   ambiguousName: { title: 'incomplete address', message: 'Did you mean {{suggestion}}?' },
+  ambiguousPunctuation: { title: 'unclear punctuation', message: 'Did you mean {{suggestion}}?' },
   foreignHost: {
     title: 'not in this zone',
     message: '{{hostname}} is outside {{zoneName}}.',

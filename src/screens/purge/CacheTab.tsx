@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { MissingPermissionNotice, StatusBanners } from '../../containers';
 import { EMPTY_PURGE_DRAFT } from '../../core/purge/purgeDraft';
-import { MAX_PURGE_TARGET_COUNT, PURGE_MODES } from '../../core/purge/purgeRequest';
+import { PURGE_MODES } from '../../core/purge/purgeRequest';
 import {
   useAppDispatch,
   useAppNavigation,
@@ -49,15 +49,15 @@ const tCommon = getTranslator('common');
 
 const MODE_OPTIONS = PURGE_MODES.map(value => ({ value, label: t(`modes.${value}.label`) }));
 
-function getPurgeButtonLabel({ mode, request, errorEntries }: PurgeEditor): string {
+function getPurgeButtonLabel({ mode, request, errorEntries, maxTargetCount }: PurgeEditor): string {
   const invalidEntries = errorEntries.filter(({ code }) => code !== 'tooManyTargets');
   if (invalidEntries.length > 0) {
     return t('editor.fixLines', { count: getLineNumbers(invalidEntries).length });
   }
-  if (request.targets.length > MAX_PURGE_TARGET_COUNT) {
+  if (request.targets.length > maxTargetCount) {
     return t('editor.overLimit', {
       subject: formatPurgeSubject(request),
-      max: MAX_PURGE_TARGET_COUNT,
+      max: maxTargetCount,
     });
   }
   return mode !== 'everything' && request.targets.length === 0

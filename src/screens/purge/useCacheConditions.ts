@@ -31,12 +31,14 @@ export function useCacheConditions(
     ...scope,
     settingId: 'development_mode',
   });
+  // A host that the first pages lack may be on a later one.
+  const allRecords = dnsRecords.isPartial ? undefined : dnsRecords.data;
   const zoneDns = useMemo(
     () => ({
       zoneName: zone.name,
-      proxyStatuses: dnsRecords.data && getProxyStatuses(dnsRecords.data),
+      proxyStatuses: allRecords && getProxyStatuses(allRecords),
     }),
-    [dnsRecords.data, zone.name],
+    [allRecords, zone.name],
   );
   const hasCustomCacheKey = cacheRules.data?.rules.some(setsCustomCacheKey) ?? false;
   const warnings = [

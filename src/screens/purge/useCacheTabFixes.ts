@@ -1,5 +1,4 @@
 import { formatInputLine } from '../../core/purge/editInputText';
-import { MAX_PURGE_TARGET_COUNT } from '../../core/purge/purgeRequest';
 import { findZoneForHostname, type Zone } from '../../core/zone/zone';
 import { useAppDispatch, useAppSelector, useChangeAvailability, useToast } from '../../hooks';
 import { getTranslator } from '../../i18n';
@@ -19,7 +18,7 @@ export function useCacheTabFixes(
   editor: PurgeEditor,
   openStep: OpenStep,
 ): (group: DiagnosticGroup) => Fix[] {
-  const { zone, scope, mode } = editor;
+  const { zone, scope, mode, maxTargetCount } = editor;
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const zones = useAppSelector(state => selectConnectionZones(state, scope.connectionId));
@@ -42,7 +41,7 @@ export function useCacheTabFixes(
   }
 
   function confirmFirstTargets(): void {
-    const targets = editor.request.targets.slice(0, MAX_PURGE_TARGET_COUNT);
+    const targets = editor.request.targets.slice(0, maxTargetCount);
     const sentEntries = editor.entries.filter(({ target = '' }) => targets.includes(target));
     openStep({
       type: 'confirm',
@@ -58,7 +57,7 @@ export function useCacheTabFixes(
       return [{ label: t('fixes.usePrefix'), onPress: () => moveToPrefixes(group) }];
     }
     if (code === 'tooManyTargets') {
-      const label = t('fixes.purgeFirst', { max: MAX_PURGE_TARGET_COUNT });
+      const label = t('fixes.purgeFirst', { max: maxTargetCount });
       const isDisabled = blocker !== null || editor.errorEntries.length > 1;
       return [{ label, isDisabled, onPress: confirmFirstTargets }];
     }

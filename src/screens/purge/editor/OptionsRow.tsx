@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 
 import { Button, RowGroup, Sheet, Text, ValueRow, VStack } from '../../../components';
 import { FormChips, FormSelect, FormSwitchRow, FormTextField } from '../../../containers';
+import { getMaxTargetCount } from '../../../core/purge/purgeRequest';
 import { getTranslator } from '../../../i18n';
 import { COUNTRY_OPTIONS } from '../../../i18n/countries';
 import { formatPurgeOptions } from '../presentation';
@@ -42,6 +43,9 @@ function VariantFields({
         control={control}
         name="deviceType"
         label={t('options.deviceType')}
+        hint={t('options.deviceTypeHint', {
+          max: getMaxTargetCount({ variant: { deviceType: 'all' } }),
+        })}
         options={DEVICE_TYPE_OPTIONS}
       />
       <FormSelect

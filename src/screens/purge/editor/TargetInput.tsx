@@ -1,6 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import {
   Card,
@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import { appendLines } from '../../../core/purge/editInputText';
 import { isInputTooLarge } from '../../../core/purge/inputLines';
-import { MAX_PURGE_TARGET_COUNT, type PurgeTargetMode } from '../../../core/purge/purgeRequest';
+import type { PurgeTargetMode } from '../../../core/purge/purgeRequest';
 import { useServices, useToast } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatNumber } from '../../../i18n/format';
@@ -23,6 +23,9 @@ import type { PurgeEditor } from './usePurgeEditor';
 
 const t = getTranslator('purge');
 const tCommon = getTranslator('common');
+
+// On Android, `url` clears `TYPE_CLASS_TEXT`, without which the keyboard has no line break key.
+const ADDRESS_INPUT_MODE = Platform.OS === 'android' ? 'text' : 'url';
 
 interface TargetInputProps {
   editor: PurgeEditor;
@@ -80,11 +83,11 @@ export function TargetInput({
         </Text>
         <Text
           variant="caption"
-          color={targetCount > MAX_PURGE_TARGET_COUNT ? 'danger' : 'textSubtle'}
+          color={targetCount > editor.maxTargetCount ? 'danger' : 'textSubtle'}
         >
           {t('editor.targetCount', {
             total: formatNumber(targetCount),
-            max: MAX_PURGE_TARGET_COUNT,
+            max: editor.maxTargetCount,
           })}
         </Text>
         {inputText !== '' && <TextButton label={t('editor.clear')} onPress={clearText} />}
@@ -102,7 +105,7 @@ export function TargetInput({
           ref={inputRef}
           multiline
           aria-label={t(`modes.${mode}.inputLabel`)}
-          inputMode={mode === 'tags' ? 'text' : 'url'}
+          inputMode={mode === 'tags' ? 'text' : ADDRESS_INPUT_MODE}
           placeholder={t(`modes.${mode}.placeholder`, { zoneName: editor.zone.displayName })}
           placeholderTextColor={colors.textSubtle}
           value={inputText}

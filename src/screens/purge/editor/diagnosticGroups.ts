@@ -1,6 +1,5 @@
 import { formatHostname } from '../../../core/network/hostname';
 import { getSeverity, type DiagnosticCode, type PurgeEntry } from '../../../core/purge/purgeEntry';
-import { MAX_PURGE_TARGET_COUNT } from '../../../core/purge/purgeRequest';
 import { getTranslator } from '../../../i18n';
 import { formatList, formatNumber } from '../../../i18n/format';
 import { formatPurgeSubject } from '../presentation';
@@ -23,11 +22,14 @@ export function groupDiagnostics(entries: readonly PurgeEntry[]): DiagnosticGrou
   const groups = new Map<string, DiagnosticGroup>();
   for (const entry of entries) {
     const { code, hostname, suggestion } = entry;
+    if (code === undefined) {
+      continue;
+    }
     const key = [code, hostname, suggestion].join();
     const group = groups.get(key);
     if (group !== undefined) {
       group.entries.push(entry);
-    } else if (code !== undefined) {
+    } else {
       groups.set(key, { key, code, entries: [entry] });
     }
   }
@@ -59,7 +61,7 @@ function truncateText(text: string): string {
 
 export function describeDiagnosticGroup(
   { code, entries }: DiagnosticGroup,
-  { zone, request }: PurgeEditor,
+  { zone, request, maxTargetCount }: PurgeEditor,
 ): { title: string; message: string } {
   const [{ text, target = '', hostname = '', suggestion = '' }] = entries;
   const lineNumbers = getLineNumbers(entries);
@@ -70,7 +72,7 @@ export function describeDiagnosticGroup(
     hostname: formatHostname(hostname),
     zoneName: zone.displayName,
     total: formatPurgeSubject(request),
-    max: MAX_PURGE_TARGET_COUNT,
+    max: maxTargetCount,
   };
   return {
     title: t('editor.lines', {

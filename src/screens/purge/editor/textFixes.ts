@@ -1,5 +1,4 @@
 import type { TextButtonProps } from '../../../components';
-import { formatInputLine } from '../../../core/purge/editInputText';
 import { getTranslator } from '../../../i18n';
 import type { DiagnosticGroup } from './diagnosticGroups';
 import type { PurgeEditor } from './usePurgeEditor';
@@ -37,6 +36,7 @@ export function getTextFixes(group: DiagnosticGroup, editor: PurgeEditor): Fix[]
     case 'tagWithSpace':
       return [{ label: t('fixes.split'), onPress: applySuggestions }];
     case 'ambiguousName':
+    case 'ambiguousPunctuation':
     case 'decomposedAccents':
     case 'possiblyJoined':
     case 'prefixTooDeep':
@@ -46,8 +46,7 @@ export function getTextFixes(group: DiagnosticGroup, editor: PurgeEditor): Fix[]
     case 'credentialsRemoved':
     case 'ignoredText':
     case 'pathIgnored': {
-      const keepOnlyTargets = (): void =>
-        editor.editEntries(entries, ({ target }) => target && formatInputLine(editor.mode, target));
+      const keepOnlyTargets = (): void => editor.editEntries(entries, ({ target }) => target);
       return [{ label: t('fixes.cleanUp'), onPress: keepOnlyTargets }];
     }
     default:

@@ -1,11 +1,15 @@
 import { useMemo } from 'react';
 
 import { replaceEntries } from '../../../core/purge/editInputText';
-import { parsePurgeEntries } from '../../../core/purge/parsePurgeTargets';
+import { createPurgeParser } from '../../../core/purge/parsePurgeTargets';
 import { addDnsWarnings, type ZoneDns } from '../../../core/purge/proxyStatus';
 import type { PurgeDraft } from '../../../core/purge/purgeDraft';
 import { getSeverity, getTargets, type PurgeEntry } from '../../../core/purge/purgeEntry';
-import type { PurgeMode, PurgeRequest } from '../../../core/purge/purgeRequest';
+import {
+  getMaxTargetCount,
+  type PurgeMode,
+  type PurgeRequest,
+} from '../../../core/purge/purgeRequest';
 import type { ZoneScope } from '../../../core/scope/providerScope';
 import type { Zone } from '../../../core/zone/zone';
 import { useAppSelector, useZoneScope, type QueryResult } from '../../../hooks';
@@ -27,6 +31,7 @@ export interface PurgeEditor extends Omit<PurgeEditorOptions, 'onDraftChange'> {
   entries: PurgeEntry[];
   errorEntries: PurgeEntry[];
   request: PurgeRequest;
+  maxTargetCount: number;
   /** Whether `request` may be sent or saved. */
   isValid: boolean;
   warnings: string[];
@@ -51,14 +56,24 @@ export function usePurgeEditor({
   const { zoneDns, warnings, queries } = useCacheConditions(zone, { mode, ...options });
   const pathHostname =
     useAppSelector(state => selectZoneChoices(state, scope)?.purgeHostname) ?? zone.name;
-  const entries = useMemo(() => {
-    if (mode === 'everything') {
-      return [];
-    }
-    const { zoneName } = zoneDns;
-    const input = { mode, inputText, zoneName, defaultHostname: pathHostname, allowedHostnames };
-    return addDnsWarnings(parsePurgeEntries(input), zoneDns);
-  }, [allowedHostnames, inputText, mode, pathHostname, zoneDns]);
+  const maxTargetCount = getMaxTargetCount(options);
+  const parseEntries = useMemo(
+    () =>
+      mode === 'everything'
+        ? undefined
+        : createPurgeParser({
+            mode,
+            zoneName: zone.name,
+            defaultHostname: pathHostname,
+            allowedHostnames,
+            maxTargetCount,
+          }),
+    [allowedHostnames, maxTargetCount, mode, pathHostname, zone.name],
+  );
+  const entries = useMemo(
+    () => addDnsWarnings(parseEntries?.(inputText) ?? [], zoneDns),
+    [inputText, parseEntries, zoneDns],
+  );
   const errorEntries = entries.filter(entry => getSeverity(entry) === 'error');
   const targets = getTargets(entries);
 
@@ -76,6 +91,7 @@ export function usePurgeEditor({
     entries,
     errorEntries,
     request: { mode, targets, ...options },
+    maxTargetCount,
     isValid: mode === 'everything' || (targets.length > 0 && errorEntries.length === 0),
     warnings,
     queries,
