@@ -1,10 +1,12 @@
 import { cacheForm } from '../../../src/catalog/rules/cache/form';
+import { changeField } from '../../../src/catalog/rules/conditions/rowOptions';
 import { firewallForm } from '../../../src/catalog/rules/firewall/form';
 import { originForm } from '../../../src/catalog/rules/origin/form';
 import { rateLimitForm } from '../../../src/catalog/rules/rateLimits/form';
 import { redirectForm } from '../../../src/catalog/rules/redirects/form';
 import { responseHeaderForm } from '../../../src/catalog/rules/transforms/headerForms';
 import { urlRewriteForm } from '../../../src/catalog/rules/transforms/urlRewriteForm';
+import { createConditionRow } from '../../../src/core/expression/conditionRow';
 import { getStoredRuleset } from './storedRules';
 
 const ZONE = { name: 'example.com', displayName: 'example.com', plan: 'pro' };
@@ -54,6 +56,16 @@ export function describeFormValues(provider) {
         applyEdits(rateLimitForm, createBase(rateLimitForm), { action: 'managed_challenge' })
           .ratelimit.mitigation_timeout,
       ).toBe(0);
+    });
+
+    test('keeps the comparison of a row whose field changes', () => {
+      const row = createConditionRow('path', {
+        operator: 'contains',
+        isNegated: true,
+        text: '/api',
+      });
+
+      expect(changeField(row, 'fullUrl')).toEqual({ ...row, field: 'fullUrl' });
     });
 
     test('omits an empty origin', () => {

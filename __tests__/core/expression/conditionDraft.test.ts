@@ -108,6 +108,30 @@ test.each([
 });
 
 test.each([
+  [
+    'http.host in {"A.example.com" "*.example.com"}',
+    { text: 'A.example.com, *.example.com, B.example.com' },
+    'http.host in {"A.example.com" "*.example.com" "b.example.com"}',
+  ],
+  [
+    'http.request.uri.path eq "/a b"',
+    { operator: 'oneOf', text: '/a b\n/c d' },
+    'http.request.uri.path in {"/a b" "/c%20d"}',
+  ],
+  [
+    'http.request.uri.query contains " or "',
+    { ignoresCase: true },
+    'http.request.uri.query wildcard "* or *"',
+  ],
+  ['http.user_agent eq ""', { isNegated: true }, 'http.user_agent ne ""'],
+])('keeps the untouched values of %s in an edited row', (source, edits, expected) => {
+  const draft = createConditionDraft(source);
+  Object.assign(draft.groups[0][0], edits);
+
+  expect(compileDraft(draft).expression).toBe(`(${expected})`);
+});
+
+test.each([
   'ssl and (cf.client.bot or ip.src eq 192.0.2.1)',
   'ssl xor cf.client.bot',
   'not (ssl and cf.client.bot)',
@@ -143,6 +167,17 @@ test.each([
     String.raw`http.request.uri.path strict wildcard "/a\\\\/*/b"`,
   ],
   ['fullUrl', { operator: 'endsWith', text: '.pdf' }, 'ends_with(http.request.full_uri, ".pdf")'],
+  [
+    'fullUrl',
+    { text: 'HTTPS://Example.com', isNegated: true },
+    'http.request.full_uri ne "https://example.com/"',
+  ],
+  [
+    'fullUrl',
+    { operator: 'startsWith', text: 'https://shop.' },
+    'starts_with(http.request.full_uri, "https://shop.")',
+  ],
+  ['pathAndQuery', { text: 'https://example.com/a b?q=1' }, 'http.request.uri eq "/a%20b?q=1"'],
   ['query', { text: '?a=1' }, 'http.request.uri.query eq "a=1"'],
   [
     'extension',
@@ -176,6 +211,7 @@ test.each([
   ['fullUrl', { text: 'example.com/a' }, 'invalidUrl'],
   ['ip', { text: '192.0.2.1} or true' }, 'invalidIp'],
   ['asn', { text: 'Example Telecom' }, 'invalidAsn'],
+  ['pathAndQuery', { text: 'search?q=1' }, 'invalidPath'],
   ['country', {}, 'missingChoice'],
   ['header', { text: 'a' }, 'missingKey'],
   ['header', { key: 'x key', text: 'a' }, 'invalidHeaderName'],

@@ -81,7 +81,10 @@ function compileRow(row: ConditionRow, originals: OutlinePredicate[]): string | 
   if (original !== undefined) {
     return original.source;
   }
-  const result = parseConditionRow(row);
+  const result = parseConditionRow(
+    row,
+    originals.map(({ predicate }) => predicate),
+  );
   return 'code' in result ? result : serializeExpression(buildPredicateNode(result));
 }
 

@@ -76,12 +76,24 @@ export function encodeRequestPath(path: string): string {
   return path.replace(UNENCODED_CHARACTER_PATTERN, encodeURI);
 }
 
-function normalizePathStart(value: string): string | RowError {
+function normalizePathStart(value: string, field: 'path' | 'pathAndQuery'): string | RowError {
   const path = value.replace(/^https?:\/\/[^/?#]+\/?/i, '/');
   if (!path.startsWith('/')) {
     return { code: 'invalidPath', value };
   }
-  return /[?#]/.test(path) ? { code: 'queryInPath', value } : encodeRequestPath(path);
+  return field === 'path' && /[?#]/.test(path)
+    ? { code: 'queryInPath', value }
+    : encodeRequestPath(path);
+}
+
+/** A request's URL has a lowercase origin and a path of at least `/`. */
+function normalizeUrlStart(value: string, isWholeValue: boolean): string | RowError {
+  const [, origin, path = ''] = /^(https?:\/*[^/?]*)([^]*)$/i.exec(value) ?? [];
+  if (origin === undefined) {
+    return { code: 'invalidUrl', value };
+  }
+  const needsRootPath = !path.startsWith('/') && (isWholeValue || path !== '');
+  return origin.toLowerCase() + encodeRequestPath(needsRootPath ? `/${path}` : path);
 }
 
 function normalizeIp(value: string): string | RowError {
@@ -114,9 +126,10 @@ function normalizeValue(value: string, row: ConditionRow): string | RowError {
         ? (extractHostname(value) ?? { code: 'invalidHostname', value })
         : value.toLowerCase();
     case 'path':
-      return isAnchoredAtStart ? normalizePathStart(value) : encodeRequestPath(value);
+    case 'pathAndQuery':
+      return isAnchoredAtStart ? normalizePathStart(value, row.field) : encodeRequestPath(value);
     case 'fullUrl':
-      return isAnchoredAtStart && !/^https?:/.test(value) ? { code: 'invalidUrl', value } : value;
+      return isAnchoredAtStart ? normalizeUrlStart(value, isWholeValue) : value;
     case 'query':
       return isAnchoredAtStart ? value.replace(/^\?(?=.)/, '') : value;
     case 'extension':
@@ -128,15 +141,37 @@ function normalizeValue(value: string, row: ConditionRow): string | RowError {
   }
 }
 
-function normalizeValues(row: ConditionRow): (string | RowError)[] {
+/** Returns the values that `originals` compare in the same way as `row` does. */
+function listOriginalValues(row: ConditionRow, originals: readonly Predicate[]): Set<string> {
+  const getBaseOperator = ({ operator }: Pick<Predicate, 'operator'>): string =>
+    operator === 'oneOf' ? 'is' : operator;
+  return new Set(
+    originals
+      .filter(
+        original =>
+          original.field === row.field &&
+          original.key === row.key &&
+          getBaseOperator(original) === getBaseOperator(row),
+      )
+      .flatMap(({ values }) => values),
+  );
+}
+
+function normalizeValues(row: ConditionRow, originalValues: Set<string>): (string | RowError)[] {
+  if (row.text === '' && row.operator === 'is' && originalValues.has('')) {
+    return [''];
+  }
   if (isVerbatimRow(row)) {
     return splitRowText(row);
   }
   const text = row.field === 'asn' ? row.text.replace(/\bASN?\s*(?=\d)/gi, '') : row.text;
-  return splitRowText({ ...row, text })
-    .map(value => removeInvisibleCharacters(value).trim())
-    .filter(value => value !== '')
-    .map(value => normalizeValue(value, row));
+  return splitRowText({ ...row, text }).flatMap(value => {
+    const cleanValue = removeInvisibleCharacters(value).trim();
+    const originalValue = [value, cleanValue].find(
+      candidate => candidate !== '' && originalValues.has(candidate),
+    );
+    return originalValue ?? (cleanValue === '' ? [] : normalizeValue(cleanValue, row));
+  });
 }
 
 function normalizeKey({ field, key }: ConditionRow): string | RowError {
@@ -151,7 +186,11 @@ function normalizeKey({ field, key }: ConditionRow): string | RowError {
   return HEADER_NAME_PATTERN.test(headerName) ? headerName : { code: 'invalidHeaderName' };
 }
 
-export function parseConditionRow(row: ConditionRow): Predicate | RowError {
+/** A value that `originals` already have is neither validated nor normalized. */
+export function parseConditionRow(
+  row: ConditionRow,
+  originals: readonly Predicate[],
+): Predicate | RowError {
   const { field, operator, isNegated } = row;
   const { kind } = FIELDS[field];
   const key = kind === 'map' ? normalizeKey(row) : '';
@@ -168,7 +207,7 @@ export function parseConditionRow(row: ConditionRow): Predicate | RowError {
   if (kind === 'boolean' || operator === 'exists') {
     return { ...predicate, values: [] };
   }
-  const results = normalizeValues(row);
+  const results = normalizeValues(row, listOriginalValues(row, originals));
   if (results.length === 0) {
     return { code: kind === 'choice' || operator === 'inList' ? 'missingChoice' : 'missingValue' };
   }

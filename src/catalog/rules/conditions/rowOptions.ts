@@ -107,15 +107,14 @@ export function getComparisonOptions(row: ConditionRow, zone: RuleZone): Option[
     });
 }
 
-/** Typed text moves along to another text field. */
+/** Another text field keeps the text and its comparison, so that a negation is not dropped. */
 export function changeField(row: ConditionRow, field: FieldId): ConditionRow {
   if (field === row.field) {
     return row;
   }
-  return {
-    ...createDefaultRow(field),
-    text: isTextField(field) && isTextField(row.field) ? row.text : '',
-  };
+  const keepsText =
+    isTextField(field) && isTextField(row.field) && row.text !== '' && row.operator !== 'exists';
+  return keepsText ? { ...row, field, key: '' } : createDefaultRow(field);
 }
 
 export function changeComparison(row: ConditionRow, comparisonId: string): ConditionRow {
