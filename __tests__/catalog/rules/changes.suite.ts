@@ -103,6 +103,16 @@ export function describeChanges(provider) {
       });
     });
 
+    test('refuses to turn on a rule whose condition has changed', async () => {
+      const storedRule = Object.assign(getStoredRuleset(provider).rules[1], { enabled: false });
+      const { target, rules, sendChange } = await openProduct(firewallProduct);
+      storedRule.expression = 'true';
+
+      const outcome = await sendChange(buildToggleChange(target, rules[1]));
+
+      expect(outcome.error.kind).toBe('conflict');
+    });
+
     test('moves a rule with its position alone', async () => {
       const { target, rules, sendChange } = await openProduct(firewallProduct);
 

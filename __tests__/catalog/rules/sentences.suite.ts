@@ -2,6 +2,9 @@ import {
   describeConditionFields,
   formatCondition,
 } from '../../../src/catalog/rules/conditions/sentences';
+import { firewallProduct } from '../../../src/catalog/rules/firewall/product';
+import { rateLimitProduct } from '../../../src/catalog/rules/rateLimits/product';
+import { describeRuleEffect } from '../../../src/catalog/rules/shared/presentation';
 import { joinSentenceParts } from '../../../src/core/expression/formatSentence';
 import { buildOutline } from '../../../src/core/expression/outline';
 
@@ -61,6 +64,36 @@ export function describeSentences() {
         text: expression,
         style: 'code',
       });
+    });
+
+    test('mentions the skipped features that the form does not show', () => {
+      const description = firewallProduct.describeRule({
+        action: 'skip',
+        expression: 'true',
+        action_parameters: { ruleset: 'current', products: ['waf'] },
+      });
+
+      expect(describeRuleEffect(description).sentence).toBe(
+        'Skip the remaining firewall rules and some security features for every request.',
+      );
+    });
+
+    test.each([
+      ['', 'counting every request'],
+      [
+        'http.response.code eq 401',
+        'counted by a separate condition. This applies to every request',
+      ],
+    ])('describes a rate limit with the counting expression %j', (countingExpression, expected) => {
+      const description = rateLimitProduct.describeRule({
+        action: 'block',
+        expression: 'true',
+        ratelimit: { period: 60, requests_per_period: 5, counting_expression: countingExpression },
+      });
+
+      expect(describeRuleEffect(description).sentence).toBe(
+        `Block visitors who go over 5 requests in 1 minute, ${expected}.`,
+      );
     });
 
     test('gives each condition its own label on Review', () => {

@@ -7,14 +7,14 @@ import { FormMultiSelect, FormOptionCards, type FormStep } from '../../../contai
 import { createBuilderDraft } from '../../../core/expression/conditionDraft';
 import { createConditionRow } from '../../../core/expression/conditionRow';
 import type { RuleDefinition } from '../../../core/rules/rule';
-import { listOtherParameters, omitIfEmpty } from '../../../core/rules/ruleParameters';
+import { omitIfEmpty } from '../../../core/rules/ruleParameters';
 import { hasMinimumPlan } from '../../../core/zone/zone';
 import { getTranslator } from '../../../i18n';
 import { getMitigationOptions } from '../shared/mitigations';
 import type { RuleTemplate } from '../shared/ruleProduct';
 import { defineRulesetForm, rulesetFormSchema, type ActionValues } from '../shared/rulesetForm';
 import type { RuleZone } from '../shared/ruleZone';
-import { formatSkipTarget, getSkipTargets, SKIP_TARGETS } from './product';
+import { formatSkipTarget, getSkipTargets, SKIP_TARGETS, skipsOtherFeatures } from './product';
 
 const t = getTranslator('ruleActions');
 
@@ -67,13 +67,11 @@ const templates: RuleTemplate<Values>[] = [
 ];
 
 function readAction(definition: RuleDefinition): ActionValues<Values> {
-  const { action, action_parameters: parameters } = definition;
-  const isSkip = action === 'skip';
+  const { action } = definition;
   return {
     action,
-    skipTargets: isSkip ? getSkipTargets(definition) : ['current'],
-    hasOtherSkipTargets:
-      isSkip && listOtherParameters(parameters ?? {}, ['ruleset', 'phases']).length > 0,
+    skipTargets: action === 'skip' ? getSkipTargets(definition) : ['current'],
+    hasOtherSkipTargets: skipsOtherFeatures(definition),
   };
 }
 

@@ -4,6 +4,7 @@ import { matchesEveryRequest } from '../../../core/expression/evaluateOutline';
 import { buildOutline, listAlternatives } from '../../../core/expression/outline';
 import type { FieldId } from '../../../core/expression/predicate';
 import type { RuleDefinition } from '../../../core/rules/rule';
+import { listOtherParameters } from '../../../core/rules/ruleParameters';
 import { getTranslator } from '../../../i18n';
 import { formatList, formatUnknownValue } from '../../../i18n/format';
 import { findMitigation } from '../shared/mitigations';
@@ -26,6 +27,15 @@ export function getSkipTargets({ action_parameters: parameters }: RuleDefinition
   return [...(parameters?.ruleset === 'current' ? ['current'] : []), ...(parameters?.phases ?? [])];
 }
 
+export function skipsOtherFeatures({
+  action,
+  action_parameters: parameters,
+}: RuleDefinition): boolean {
+  return (
+    action === 'skip' && listOtherParameters(parameters ?? {}, ['ruleset', 'phases']).length > 0
+  );
+}
+
 export function formatSkipTarget(value: string, form: 'label' | 'noun'): string {
   const target = SKIP_TARGETS.find(knownTarget => knownTarget === value);
   return target ? t(`firewall.targets.${target}.${form}`) : formatUnknownValue(value);
@@ -46,9 +56,12 @@ function describeAction(definition: RuleDefinition): ActionDescription {
     };
   }
   const skipTargets = getSkipTargets(definition);
-  const targets =
-    formatList(skipTargets.map(target => formatSkipTarget(target, 'noun'))) ||
-    t('firewall.otherSkipTargets');
+  const targets = formatList([
+    ...skipTargets.map(target => formatSkipTarget(target, 'noun')),
+    ...(skipTargets.length === 0 || skipsOtherFeatures(definition)
+      ? [t('firewall.otherSkipTargets')]
+      : []),
+  ]);
   return {
     ...mitigation,
     label: t('firewall.skipLabel'),

@@ -30,8 +30,8 @@ const MIN_DURATION_SECONDS = 10;
 const MAX_REQUEST_COUNT = 2 ** 31 - 1;
 const DURATIONS_BY_PLAN: Record<ZonePlan, { periods: number[]; timeouts: number[] }> = {
   free: { periods: [10], timeouts: [10] },
-  pro: { periods: [10, 60], timeouts: [10, 60, 3600] },
-  business: { periods: [10, 60, 600], timeouts: [10, 60, 3600, 86_400] },
+  pro: { periods: [10, 60], timeouts: [10, 60, 120, 300, 600, 3600] },
+  business: { periods: [10, 60, 120, 300, 600], timeouts: [10, 60, 120, 300, 600, 3600, 86_400] },
   enterprise: {
     periods: [10, 60, 120, 300, 600, 3600],
     timeouts: [0, 10, 60, 120, 300, 600, 3600, 86_400],

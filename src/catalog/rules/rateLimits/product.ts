@@ -43,6 +43,10 @@ function describeAction(definition: RuleDefinition): ActionDescription {
   const rate = formatRate(definition);
   const timeoutSeconds = definition.ratelimit.mitigation_timeout;
   const duration = timeoutSeconds ? formatDuration(timeoutSeconds) : '';
+  // With a `counting_expression`, the rule's condition selects only what is mitigated.
+  const countingExpression = definition.ratelimit.counting_expression || definition.expression;
+  const scopeKey =
+    countingExpression === definition.expression ? 'countedRequests' : 'mitigatedRequests';
   return {
     ...mitigation,
     label: duration ? t('rateLimit.timedLabel', { action: label, duration }) : label,
@@ -61,7 +65,7 @@ function describeAction(definition: RuleDefinition): ActionDescription {
         verb,
         rate,
         duration,
-        requests,
+        scope: t(`rateLimit.${scopeKey}`, { requests }),
       }),
   };
 }

@@ -7,7 +7,7 @@ import { getTranslator } from '../../../i18n';
 import type { RuleEditor } from '../../../services/provider/ruleEditor';
 import type { Change } from '../../../store/changes/change';
 import { assertUnchanged } from '../../../store/changes/undoHandler';
-import { describeRuleFields, formatRuleName } from './presentation';
+import { describeRuleEffect, describeRuleFields, formatRuleName } from './presentation';
 import type { RuleProduct } from './ruleProduct';
 import { createRuleUndoHandler, getRuleIds, requireRule, type RuleUndoPayload } from './ruleUndo';
 
@@ -115,17 +115,28 @@ export function buildUpdateChange<Definition extends BaseDefinition>(
   });
 }
 
+/** Turning on is refused when the fresh rule has another effect than the one that was confirmed. */
 export function buildToggleChange<Definition extends BaseDefinition>(
   target: RuleTarget<Definition>,
   rule: StoredRule<Definition>,
 ): Change {
   const { product } = target;
   const enabled = !isRuleEnabled(rule);
+  const formatEffect = (definition: Definition): string =>
+    describeRuleEffect(product.describeRule(definition)).sentence;
+
+  function applyToggle(fresh: Definition): Definition {
+    if (enabled) {
+      assertUnchanged(formatEffect(rule), formatEffect(fresh));
+    }
+    return { ...fresh, enabled };
+  }
+
   return {
     ...buildChange(target, {
       operation: enabled ? 'turnOn' : 'turnOff',
       definitions: [rule],
-      send: editor => sendUpdate(product, editor, rule.id, fresh => ({ ...fresh, enabled })),
+      send: editor => sendUpdate(product, editor, rule.id, applyToggle),
     }),
     fieldChanges: diffFieldValues(
       describeRuleFields(product, rule),

@@ -59,9 +59,10 @@ export const ruleActions = {
     scoreRate: 'the complexity budget for {{period}}',
     detail: 'Over {{rate}}',
     timedLabel: '{{action}} for {{duration}}',
-    effect: '{{verb}} visitors who go over {{rate}}, counting {{requests}}',
-    timedEffect:
-      '{{verb}} visitors for {{duration}} once they go over {{rate}}, counting {{requests}}',
+    effect: '{{verb}} visitors who go over {{rate}}, {{scope}}',
+    timedEffect: '{{verb}} visitors for {{duration}} once they go over {{rate}}, {{scope}}',
+    countedRequests: 'counting {{requests}}',
+    mitigatedRequests: 'counted by a separate condition. This applies to {{requests}}',
     broadWarning: 'Images and scripts count too, so one ordinary page view can go over this limit.',
   },
   cache: {
