@@ -75,15 +75,16 @@ export function describeIpLists(provider) {
       ]);
     });
 
-    test('removes the selected address', async () => {
+    test('removes the selected address, and shows the progress', async () => {
       const { id } = getList().items[1];
       const { services } = await openList();
-      services.clock.setSleepMode('immediate');
 
       await press('Remove addresses');
       await press('203.0.113.46', 'checkbox');
       await confirmAction('Remove 1 address', 'Remove 1 address from known_scrapers?');
 
+      await screen.findByText('Cloudflare is updating the list');
+      services.clock.advance(1000);
       await screen.findByText('4 addresses');
       expect(getWriteRequests(provider)).toEqual([
         {

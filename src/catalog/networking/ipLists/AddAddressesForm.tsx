@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { Card, Meter, Text, useAnnouncement, VStack } from '../../../components';
 import { GuidedForm, type FormEffect, type FormStep } from '../../../containers';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { useProviderQuery, useServices } from '../../../hooks';
@@ -10,15 +9,11 @@ import { defineFormPage } from '../../shared';
 import { AddressFields } from './AddressFields';
 import { buildAddItemsChange } from './changes';
 import { addressesFormSchema, toEntries, type AddressesFormValues } from './formValues';
+import { OperationProgress, type Stage } from './OperationProgress';
 import { countRules, explainUsage, formatAddressCount, formatAddresses } from './presentation';
 import { ipListItemsQuery } from './queries';
 
 const t = getTranslator('ipLists');
-
-// The API reports the stage of an operation, not how many items are done.
-const STAGE_RATIOS = { pending: 1 / 3, running: 2 / 3 };
-
-type Stage = keyof typeof STAGE_RATIOS;
 
 const addressStep: FormStep<AddressesFormValues> = {
   question: t('addItems.question'),
@@ -26,22 +21,6 @@ const addressStep: FormStep<AddressesFormValues> = {
   fieldNames: ['inputText', 'comment'],
   render: (form, { inputText }) => <AddressFields form={form} inputText={inputText} />,
 };
-
-function OperationProgress({ stage }: { stage: Stage }): ReactElement {
-  const label = t(`progress.${stage}`);
-  useAnnouncement(label);
-  return (
-    <Card accessible role="progressbar" aria-label={label}>
-      <VStack gap="sm">
-        <Text isStrong>{label}</Text>
-        <Meter ratio={STAGE_RATIOS[stage]} />
-        <Text variant="secondary" color="textMuted">
-          {t('progress.hint')}
-        </Text>
-      </VStack>
-    </Card>
-  );
-}
 
 function AddAddressesForm({ scope, list }: { scope: AccountScope; list: IpList }): ReactElement {
   const { clock } = useServices();

@@ -1,6 +1,6 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { OptionRow, Text } from '../../../components';
 import { useConfirmChange } from '../../../containers';
@@ -20,6 +20,7 @@ import {
 } from '../../shared';
 import { addAddressesFormPage } from './AddAddressesForm';
 import { buildRemoveItemsChange } from './changes';
+import { DialogProgress, type ProgressHandle } from './OperationProgress';
 import { formatAddressCount, formatAddresses } from './presentation';
 import { ipListItemsQuery } from './queries';
 
@@ -35,6 +36,7 @@ function AddressList({ scope, list }: { scope: AccountScope; list: IpList }): Re
   const openPage = useOpenPage();
   const confirmChange = useConfirmChange();
   const query = useProviderQuery(ipListItemsQuery, { ...scope, listId: list.id });
+  const progressRef = useRef<ProgressHandle>(null);
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   const selectedItems = (query.data ?? []).filter(({ id }) => selectedIds.includes(id));
   const addresses = formatAddressCount(selectedItems.length);
@@ -54,7 +56,11 @@ function AddressList({ scope, list }: { scope: AccountScope; list: IpList }): Re
       confirmLabel: t('removeItems.action', { addresses }),
       icon: Trash2,
       isDestructive: true,
-      change: buildRemoveItemsChange(scope, list, selectedItems, { clock }),
+      details: <DialogProgress ref={progressRef} />,
+      change: buildRemoveItemsChange(scope, list, selectedItems, {
+        clock,
+        onStatusChange: stage => progressRef.current?.setStage(stage),
+      }),
       successMessage: t('removeItems.done'),
       onSuccess: () => setSelectedIds([]),
     });
