@@ -6,6 +6,7 @@ import {
 } from '../../../dev/server/routes/zeroTrust/accessFixtures';
 import { gatewayRules } from '../../../dev/server/routes/zeroTrust/gatewayRuleFixtures';
 import * as applicationChanges from '../../../src/catalog/zeroTrust/accessApplications/changes';
+import { describeApplicationEffect } from '../../../src/catalog/zeroTrust/accessApplications/describeEffect';
 import { accessApplicationsQuery } from '../../../src/catalog/zeroTrust/accessApplications/queries';
 import * as policyChanges from '../../../src/catalog/zeroTrust/accessPolicies/changes';
 import {
@@ -16,6 +17,7 @@ import * as ruleChanges from '../../../src/catalog/zeroTrust/gatewayRules/change
 import { describeConditions } from '../../../src/catalog/zeroTrust/gatewayRules/describeCondition';
 import { gatewayRulesQuery } from '../../../src/catalog/zeroTrust/gatewayRules/queries';
 import * as tokenChanges from '../../../src/catalog/zeroTrust/serviceTokens/changes';
+import { mergeEdits } from '../../../src/core/change/mergeEdits';
 import { getWriteRequests, setUpFakeProvider } from '../../support/fakeProvider';
 import { createSession } from '../../support/testStore';
 import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from '../../support/accountItems';
@@ -45,7 +47,11 @@ describe('policies', () => {
   const getPolicy = () => findFixture(provider, accessPolicies, 'Staff');
   const blockStaff = () =>
     sendChange(provider, 'accessPolicies.edit', scope =>
-      policyChanges.buildUpdateChange(scope, getPolicy(), applyEdits({ decision: 'deny' })),
+      policyChanges.buildUpdateChange(
+        scope,
+        getPolicy(),
+        applyEdits(toFormValues({ ...getPolicy(), decision: 'deny' })),
+      ),
     );
 
   test('undo restores an edited policy', async () => {
@@ -75,7 +81,67 @@ describe('policies', () => {
   ])('rejects %s', (_description, overrides, expectedPath) => {
     const { error } = policyFormSchema.safeParse(toFormValues({ ...getPolicy(), ...overrides }));
 
-    expect(error.issues[0].path.join('.')).toBe(expectedPath);
+    expect(error.issues[0].path.join('.')).toBe(`access.${expectedPath}`);
+  });
+
+  test('a changed decision conflicts with remotely widened rules', () => {
+    const blockPolicy = { ...getPolicy(), decision: 'deny' };
+
+    const { hasConflict } = mergeEdits(
+      toFormValues(blockPolicy),
+      toFormValues({ ...blockPolicy, decision: 'allow' }),
+      toFormValues({ ...blockPolicy, include: [{ everyone: {} }] }),
+    );
+
+    expect(hasConflict).toBe(true);
+  });
+});
+
+describe('the effect of an application', () => {
+  const VALUES = {
+    name: 'Wiki',
+    address: 'wiki.example.com',
+    policyIds: [],
+    sessionDuration: '24h',
+  };
+  const STAFF = {
+    name: 'Staff',
+    decision: 'allow',
+    include: [{ email_domain: { domain: 'example.com' } }],
+  };
+  const LEAVERS = {
+    name: 'Leavers',
+    decision: 'deny',
+    include: [{ email: { email: 'temp@example.com' } }],
+  };
+
+  test('names every destination', () => {
+    const current = {
+      domain: VALUES.address,
+      destinations: [{ uri: VALUES.address }, { uri: 'payroll.example.com' }],
+    };
+
+    expect(describeApplicationEffect(VALUES, [STAFF], current).sentence).toBe(
+      'Protect wiki.example.com and payroll.example.com with Staff.',
+    );
+  });
+
+  test.each([
+    ['Block before Allow', [LEAVERS, STAFF], []],
+    [
+      'Block after Allow',
+      [STAFF, LEAVERS],
+      [expect.stringContaining('“Leavers” doesn’t keep out')],
+    ],
+    [
+      'Allow everyone',
+      [{ ...STAFF, include: [{ everyone: {} }] }],
+      [expect.stringContaining('anyone on the internet')],
+    ],
+  ])('lists the warnings for %s', (_description, policies, expected) => {
+    expect(describeApplicationEffect(VALUES, policies, undefined).warnings.filter(Boolean)).toEqual(
+      expected,
+    );
   });
 });
 
@@ -238,6 +304,11 @@ describe('Gateway rules', () => {
     [
       ['dns.fqdn == "a.example" or dns.fqdn == "b.example"', 'identity.groups.name == "Sales"'],
       '(the hostname is a.example or the hostname is b.example) and the user’s group is Sales',
+    ],
+    [['any(identity.groups.name[*] != "Sales")'], 'a custom condition matches'],
+    [
+      ['any(dns.security_category[*] in {117 187})'],
+      'the security risk is malware or compromised domain',
     ],
     [['future.field == 1'], 'a custom condition matches'],
     [['((('], 'a custom condition matches'],

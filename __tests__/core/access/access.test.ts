@@ -87,6 +87,7 @@ test.each([
   'any(dns.domains[*] != "a.example")',
   'not(any(dns.domains[*] == "a.example"))',
   'any(dns.domains[*] in $blocked)',
+  'dns.domains[0] == "a.example"',
   'any(dns.domains[*] == "a.example") and dns.src_ip == 192.0.2.1',
 ])('does not treat %j as a list of domains', source => {
   expect(parseDomainCondition(source)).toBeNull();

@@ -2,10 +2,18 @@ import type { ComparisonNode, ExpressionNode } from '../expression/expressionNod
 import { parseExpression } from '../expression/parseExpression';
 import { extractHostname } from '../network/hostname';
 
-/** Returns the comparison of `node`, which may be wrapped in `any()`. */
+/** Returns the comparison of a whole field, or of `field[*]` inside `any()`. */
 export function unwrapComparison(node: ExpressionNode): ComparisonNode | null {
-  const candidate = node.type === 'call' && node.name === 'any' ? node.args[0] : node;
-  return candidate?.type === 'comparison' ? candidate : null;
+  const isQuantified = node.type === 'call' && node.name === 'any';
+  const candidate = isQuantified ? node.args[0] : node;
+  if (
+    candidate?.type !== 'comparison' ||
+    candidate.left.indexes.some(({ type }) => type !== 'each')
+  ) {
+    return null;
+  }
+  // `any(… != …)` is true as soon as one element differs, so it is not the negation of `any(… == …)`.
+  return isQuantified && candidate.operator === 'ne' ? null : candidate;
 }
 
 /** Accepts a URL or `*.example.com` too, since a domain condition covers every subdomain. */

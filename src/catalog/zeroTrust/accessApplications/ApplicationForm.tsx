@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 
-import {
-  FormOptionCards,
-  FormTextField,
-  GuidedForm,
-  type FormEffect,
-  type FormStep,
-} from '../../../containers';
+import { FormOptionCards, FormTextField, GuidedForm, type FormStep } from '../../../containers';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
@@ -17,6 +11,7 @@ import { defineFormPage, getPickerHint } from '../../shared';
 import { accessPoliciesQuery } from '../accessPolicies/queries';
 import { formatAccessDuration, getDurationOptions } from '../durations';
 import { buildCreateChange, buildUpdateChange } from './changes';
+import { describeApplicationEffect } from './describeEffect';
 import {
   createApplicationFormSchema,
   toFormValues,
@@ -26,7 +21,6 @@ import { PolicyChecklist } from './PolicyChecklist';
 import { sortByEvaluationOrder } from './presentation';
 
 const t = getTranslator('accessApplications');
-const tPolicies = getTranslator('accessPolicies');
 const tZeroTrust = getTranslator('zeroTrust');
 const tCommon = getTranslator('common');
 
@@ -82,25 +76,6 @@ function ApplicationForm({ scope, application, address = '' }: ApplicationFormPr
     return sortByEvaluationOrder(policyIds.flatMap(id => policiesById.get(id) ?? []));
   }
 
-  function describeEffect(values: ApplicationFormValues): FormEffect {
-    const names = getChosenPolicies(values).map(({ name }) => name);
-    const decisions = getChosenPolicies(values).map(({ decision }) => decision);
-    return {
-      sentence: t(names.length > 0 ? 'form.effect' : 'form.closedEffect', {
-        address: values.address,
-        policies: formatList(names),
-      }),
-      emphasis: [values.address, ...names],
-      warnings: [
-        !decisions.includes('allow') && t('form.lockoutWarning'),
-        decisions.includes('bypass') && tPolicies('form.bypassWarning'),
-        currentAddress && currentAddress !== values.address
-          ? t('form.movedWarning', { address: currentAddress })
-          : false,
-      ],
-    };
-  }
-
   return (
     <GuidedForm
       title={t(application ? 'edit' : 'form.newTitle')}
@@ -147,7 +122,9 @@ function ApplicationForm({ scope, application, address = '' }: ApplicationFormPr
           value: formatAccessDuration(values.sessionDuration),
         },
       ]}
-      describeEffect={describeEffect}
+      describeEffect={values =>
+        describeApplicationEffect(values, getChosenPolicies(values), application)
+      }
       createChanges={(values, mergeRemoteValues) => [
         application
           ? buildUpdateChange(scope, application, mergeRemoteValues)

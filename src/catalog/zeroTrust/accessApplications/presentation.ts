@@ -40,7 +40,10 @@ export function formatApplicationSubtitle(application: AccessApplication): strin
 }
 
 /** The primary address comes first. */
-export function listAddresses({ domain, destinations }: AccessApplication): string[] {
+export function listAddresses({
+  domain,
+  destinations,
+}: Pick<AccessApplication, 'domain' | 'destinations'>): string[] {
   const addresses = [
     domain,
     ...(destinations ?? []).map(({ uri, hostname, cidr }) => uri ?? hostname ?? cidr),

@@ -46,7 +46,7 @@ function PolicyForm({
   const steps: FormStep<PolicyFormValues>[] = [
     {
       question: t('form.decisionQuestion'),
-      fieldNames: ['name', 'decision'],
+      fieldNames: ['name', 'access.decision'],
       render: ({ control }) => (
         <>
           <FormTextField
@@ -58,8 +58,10 @@ function PolicyForm({
           />
           <FormOptionCards
             control={control}
-            name="decision"
-            options={[...new Set([...DECISIONS, initialValues.decision])].map(describeDecision)}
+            name="access.decision"
+            options={[...new Set([...DECISIONS, initialValues.access.decision])].map(
+              describeDecision,
+            )}
           />
         </>
       ),
@@ -67,7 +69,7 @@ function PolicyForm({
     {
       question: t('form.includeQuestion'),
       hint: t('form.includeHint'),
-      fieldNames: ['include'],
+      fieldNames: ['access.include'],
       render: ({ control }, values) => (
         <>
           <RuleGroupFields
@@ -79,7 +81,7 @@ function PolicyForm({
           <RowGroup>
             <FormSwitchRow
               control={control}
-              name="include.isEveryone"
+              name="access.include.isEveryone"
               title={t('form.everyone')}
               subtitle={t('form.everyoneHint')}
             />
@@ -90,7 +92,7 @@ function PolicyForm({
     {
       question: t('form.limitsQuestion'),
       hint: t('form.limitsHint'),
-      fieldNames: [...LIMIT_GROUP_NAMES],
+      fieldNames: ['access.require', 'access.exclude'],
       render: ({ control }, values) =>
         LIMIT_GROUP_NAMES.map(groupName => (
           <Section key={groupName} title={t(`fields.${groupName}`)}>
@@ -124,10 +126,12 @@ function PolicyForm({
       describeEffect={values => ({
         ...describePolicyEffect(toPolicyInput(values), serviceTokens.data ?? []),
         warnings: [
-          values.decision === 'bypass' && t('form.bypassWarning'),
-          values.include.isEveryone && values.decision !== 'deny' && t('form.everyoneWarning'),
+          values.access.decision === 'bypass' && t('form.bypassWarning'),
+          values.access.include.isEveryone &&
+            values.access.decision !== 'deny' &&
+            t('form.everyoneWarning'),
           applicationCount > 0 &&
-            getChangedKeys(initialValues, values).some(key => key !== 'name') &&
+            getChangedKeys(initialValues, values).includes('access') &&
             t('form.lockoutWarning', { count: applicationCount }),
         ],
       })}

@@ -30,22 +30,22 @@ interface RuleGroupFieldsProps {
 /** Shows the fields of one rule group that have values, and offers the others. */
 export function RuleGroupFields({
   control,
-  values,
+  values: { access },
   groupName,
   serviceTokens,
 }: RuleGroupFieldsProps): ReactElement {
-  const group = values[groupName];
+  const group = access[groupName];
   const [openedFields, setOpenedFields] = useState(() =>
     RULE_FIELDS.filter(field => group[field].length > 0),
   );
   const mainField =
-    groupName === 'include' && !group.isEveryone ? getMainField(values.decision) : undefined;
+    groupName === 'include' && !group.isEveryone ? getMainField(access.decision) : undefined;
   const shownFields = RULE_FIELDS.filter(
     field => field === mainField || openedFields.includes(field) || group[field].length > 0,
   );
   const offeredFields = RULE_FIELDS.filter(
     field =>
-      !shownFields.includes(field) && (field !== 'identities' || requiresSignIn(values.decision)),
+      !shownFields.includes(field) && (field !== 'identities' || requiresSignIn(access.decision)),
   );
 
   // Only the include step has a switch for `everyone`.
@@ -62,7 +62,7 @@ export function RuleGroupFields({
   function renderField(field: RuleField): ReactElement {
     const props = {
       control,
-      name: `${groupName}.${field}`,
+      name: `access.${groupName}.${field}`,
       label: t(`form.labels.${groupName}.${field}`),
     } as const;
     switch (field) {

@@ -46,9 +46,8 @@ const ruleGroupSchema = z.object({
   otherRules: z.array(z.custom<AccessRule>()),
 });
 
-export const policyFormSchema = z
+const accessSchema = z
   .object({
-    name: createRequiredTextSchema(255),
     decision: z.string(),
     include: ruleGroupSchema,
     require: ruleGroupSchema,
@@ -73,29 +72,38 @@ export const policyFormSchema = z
     }
   });
 
+// `access` is one field, so that edits to different parts of it conflict instead of merging: a
+// local change to Allow and a remote change to Everyone would otherwise admit everyone unreviewed.
+export const policyFormSchema = z.object({
+  name: createRequiredTextSchema(255),
+  access: accessSchema,
+});
+
 export type PolicyFormValues = z.infer<typeof policyFormSchema>;
 
 export function toFormValues(policy: AccessPolicyInput): PolicyFormValues {
   return {
     name: policy.name,
-    decision: policy.decision,
-    include: toRuleGroup(policy.include),
-    require: toRuleGroup(policy.require),
-    exclude: toRuleGroup(policy.exclude),
+    access: {
+      decision: policy.decision,
+      include: toRuleGroup(policy.include),
+      require: toRuleGroup(policy.require),
+      exclude: toRuleGroup(policy.exclude),
+    },
   };
 }
 
 /** Keeps the fields of `current` that the form does not show. */
 export function toPolicyInput(
-  values: PolicyFormValues,
+  { name, access }: PolicyFormValues,
   current?: AccessPolicyInput,
 ): AccessPolicyInput {
   return {
     ...current,
-    name: values.name,
-    decision: values.decision,
-    include: applyRuleGroup(current?.include, values.include),
-    require: applyRuleGroup(current?.require, values.require),
-    exclude: applyRuleGroup(current?.exclude, values.exclude),
+    name,
+    decision: access.decision,
+    include: applyRuleGroup(current?.include, access.include),
+    require: applyRuleGroup(current?.require, access.require),
+    exclude: applyRuleGroup(current?.exclude, access.exclude),
   };
 }

@@ -43,6 +43,8 @@ const SECURITY_CATEGORIES = new Map<string, string>([
   ['175', t('securityCategories.dnsTunneling')],
   ['176', t('securityCategories.generatedDomain')],
   ['178', t('securityCategories.brandEmbedding')],
+  ['187', t('securityCategories.compromisedDomain')],
+  ['188', t('securityCategories.unwantedSoftware')],
 ]);
 
 type Subject = (typeof SUBJECT_PATTERNS)[number][0];
@@ -108,8 +110,10 @@ function describeComparison(
   if (!comparison || !subject || !['eq', 'ne', 'in', 'matches'].includes(comparison.operator)) {
     return CUSTOM_CONDITION;
   }
-  const values = formatValues(subject, comparison.right);
+  const { right } = comparison;
   const verb = comparison.operator === 'matches' ? 'matches' : 'is';
+  const values =
+    verb === 'matches' && right.type === 'string' ? [right.value] : formatValues(subject, right);
   const suffix = isNegated === (comparison.operator === 'ne') ? '' : 'Not';
   const text = t(`sentence.${verb}${suffix}`, {
     field: t(`subjects.${subject}`),

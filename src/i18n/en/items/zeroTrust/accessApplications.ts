@@ -60,6 +60,9 @@ export const accessApplications = {
     effect: 'Protect {{address}} with {{policies}}.',
     closedEffect: 'Turn away every visitor of {{address}}.',
     lockoutWarning: 'Without an Allow policy nobody can sign in, not even you.',
+    everyoneWarning: '“{{name}}” opens the app to anyone on the internet who meets its limits.',
+    orderWarning:
+      '“{{blockName}}” doesn’t keep out anyone whom “{{allowName}}” lets in. Tick Block policies first.',
     movedWarning: '{{address}} is no longer protected by this app.',
     submit: 'Save app',
     saved: 'App saved',

@@ -101,6 +101,8 @@ export const gatewayRules = {
     dnsTunneling: 'DNS tunneling',
     generatedDomain: 'generated domain',
     brandEmbedding: 'brand imitation',
+    compromisedDomain: 'compromised domain',
+    unwantedSoftware: 'unwanted software',
   },
   form: {
     newTitle: 'New rule',
