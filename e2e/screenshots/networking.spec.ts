@@ -73,6 +73,16 @@ defineScreenshots('networking', {
   'ip-list-detail': openList,
   'ip-list-form': chainSteps(openLists, 'Create list'),
   'ip-list-addresses': chainSteps(openList, 'Show all', chooseOption('203.0.113.46', 'checkbox')),
+  'ip-list-removal': chainSteps(
+    openList,
+    'Show all',
+    chooseOption('203.0.113.46', 'checkbox'),
+    'Remove 1 address',
+    waitForText('Remove 1 address from known_scrapers?'),
+    async app => app.provider.injectFault({ type: 'timeout', pathPattern: 'bulk_operations' }),
+    'Remove 1 address',
+    waitForText('Waiting in Cloudflare’s queue'),
+  ),
   'ip-list-problems': pasteAddresses(
     '# From the access log\n198.51.100.14, Login attempts\n198.51.100.300\n203.0.113.9/28',
   ),

@@ -148,7 +148,7 @@ export function describeFirewallRules(provider) {
       await renderWorkspaceItem(provider, 'security-events');
       await press('Networks', 'tab');
 
-      await press(/^Block this network/);
+      await press(/^Block or challenge this network/);
       await press('Next');
 
       expect(await saveRule(provider)).toMatchObject({
