@@ -13,6 +13,7 @@ import {
   policyFormSchema,
   toFormValues,
 } from '../../../src/catalog/zeroTrust/accessPolicies/formValues';
+import { describePolicyEffect } from '../../../src/catalog/zeroTrust/accessPolicies/presentation';
 import * as ruleChanges from '../../../src/catalog/zeroTrust/gatewayRules/changes';
 import { describeConditions } from '../../../src/catalog/zeroTrust/gatewayRules/describeCondition';
 import { gatewayRulesQuery } from '../../../src/catalog/zeroTrust/gatewayRules/queries';
@@ -82,6 +83,21 @@ describe('policies', () => {
     const { error } = policyFormSchema.safeParse(toFormValues({ ...getPolicy(), ...overrides }));
 
     expect(error.issues[0].path.join('.')).toBe(`access.${expectedPath}`);
+  });
+
+  test.each([
+    [
+      { geo: { country_code: 'DE' } },
+      'Let in a@example.com, b@example.com, 2 more and anyone in Germany.',
+    ],
+    [{ everyone: {} }, 'Let in everyone.'],
+  ])('does not hide %j behind a list of addresses', (rule, expected) => {
+    const addressRules = ['a', 'b', 'c', 'd'].map(name => ({
+      email: { email: `${name}@example.com` },
+    }));
+    const policy = { name: 'Staff', decision: 'allow', include: [...addressRules, rule] };
+
+    expect(describePolicyEffect(policy, []).sentence).toBe(expected);
   });
 
   test('a changed decision conflicts with remotely widened rules', () => {

@@ -34,13 +34,19 @@ export function createValueListSchema(
     .overwrite(inputText => parsePastedValues(inputText, normalize).values.join('\n'));
 }
 
+/** Replaces the end of a list above `maxCount` items with their count. */
+export function abbreviateList(items: readonly string[], maxCount = 3): readonly string[] {
+  const shownCount = maxCount - 1;
+  return items.length > maxCount
+    ? [...items.slice(0, shownCount), t('more', { count: items.length - shownCount })]
+    : items;
+}
+
 /** "a, b or 3 more" */
 export function formatShortList(
   items: readonly string[],
   conjunction: 'and' | 'or',
-  maxCount = 3,
+  maxCount?: number,
 ): string {
-  const shownCount = items.length > maxCount ? maxCount - 1 : items.length;
-  const rest = shownCount < items.length ? [t('more', { count: items.length - shownCount })] : [];
-  return formatList([...items.slice(0, shownCount), ...rest], conjunction);
+  return formatList(abbreviateList(items, maxCount), conjunction);
 }

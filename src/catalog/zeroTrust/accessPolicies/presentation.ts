@@ -7,11 +7,11 @@ import type { LucideIcon, Option, Status } from '../../../components';
 import { subtractRules } from '../../../core/access/accessRules';
 import type { FieldValue } from '../../../core/change/fieldChanges';
 import { getTranslator } from '../../../i18n';
-import { formatUnknownValue } from '../../../i18n/format';
+import { formatList, formatUnknownValue } from '../../../i18n/format';
 import type { AccessPolicyInput } from '../../../services/provider/accessPolicies';
 import type { ServiceToken } from '../../../services/provider/serviceTokens';
 import type { Sentence } from '../SentenceRow';
-import { formatShortList } from '../valueLists';
+import { abbreviateList, formatShortList } from '../valueLists';
 import { describeAccessRule, type AccessRuleDescription } from './describeAccessRule';
 
 const t = getTranslator('accessPolicies');
@@ -59,12 +59,14 @@ export function describeGroup(
 }
 
 // An address after "anyone with …" would read as part of that condition, so addresses come first.
+// Only addresses are abbreviated, because any other rule can match many people.
 function formatSubjects(rules: readonly AccessRuleDescription[]): string {
-  const subjects = [
-    ...rules.filter(({ subject, value }) => subject === value),
-    ...rules.filter(({ subject, value }) => subject !== value),
-  ].map(({ subject }) => subject);
-  return formatShortList(subjects, 'and') || t('sentence.nobody');
+  const addresses = rules.flatMap(({ subject, value }) => (subject === value ? subject : []));
+  const otherSubjects = rules.flatMap(({ subject, value }) => (subject === value ? [] : subject));
+  if (addresses.includes(t('sentence.everyone'))) {
+    return t('sentence.everyone');
+  }
+  return formatList([...abbreviateList(addresses), ...otherSubjects]) || t('sentence.nobody');
 }
 
 export function describePolicyEffect(
