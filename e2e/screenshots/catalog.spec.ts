@@ -10,7 +10,7 @@ async function openItemWithFault(app, type, expectedText) {
 defineScreenshots('catalog', {
   async list(app) {
     await app.launch('agency');
-    await app.getControl('button', /^Available products, \d+$/).waitFor();
+    await app.getControl('button', /^Permission gaps, [1-9]\d*(?!.*Checking)/).waitFor();
     await app.press('Products', 'tab');
   },
   async search(app) {
@@ -25,7 +25,7 @@ defineScreenshots('catalog', {
   },
   async 'permission-gaps'(app) {
     await app.launch('agency');
-    await app.press(/^Permission gaps, \d+$/);
+    await app.press(/^Permission gaps, [1-9]\d*(?!.*Checking)/);
     await app.getText(/^Checked/).waitFor();
   },
   async 'permissions-granted'(app) {

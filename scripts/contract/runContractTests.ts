@@ -1,4 +1,4 @@
-// Usage: npm run test:contract [-- [--require-coverage] [Jest arguments]]
+// Usage: npm run test:contract [-- Jest arguments]
 
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
@@ -10,7 +10,6 @@ import type { OpenApiDocument } from './openApiDocument';
 
 const DEFAULT_SCHEMA_PATH = '../shared/provider/openapi-subset.json';
 const LOG_DIRECTORY = path.resolve('build/contract');
-const COVERAGE_FLAG = '--require-coverage';
 const FULL_RUN_ARGUMENTS = ['--findRelatedTests', '__tests__/support/fakeProvider.ts'];
 
 /** Returns whether the tests passed. */
@@ -44,21 +43,19 @@ function printCoverage({ uncoveredOperationNames, operationCount }: ContractRepo
 }
 
 /** Returns the exit code. */
-function runContractTests(commandArguments: string[]): number {
+function runContractTests(jestArguments: string[]): number {
   const schemaPath = process.env.PROVIDER_OPENAPI_PATH ?? DEFAULT_SCHEMA_PATH;
   if (!existsSync(schemaPath)) {
     console.log(`Contract tests skipped: no file at ${schemaPath}. Set PROVIDER_OPENAPI_PATH.`);
     return 0;
   }
-  const isCoverageRequired = commandArguments.includes(COVERAGE_FLAG);
-  const jestArguments = commandArguments.filter(argument => argument !== COVERAGE_FLAG);
   const isFullRun = jestArguments.length === 0;
   const hasJestPassed = runJest(isFullRun ? FULL_RUN_ARGUMENTS : jestArguments);
 
   const document = JSON.parse(readFileSync(schemaPath, 'utf8')) as OpenApiDocument;
   const exchanges = readExchanges(LOG_DIRECTORY);
   const report = checkExchanges(document, exchanges);
-  if (isFullRun || isCoverageRequired) {
+  if (isFullRun) {
     printCoverage(report);
   }
   printViolations(report);
@@ -68,7 +65,7 @@ function runContractTests(commandArguments: string[]): number {
     `\nContract: ${exchanges.length} exchanges, ${violationCount} violations. Jest ${jestResult}.`,
   );
 
-  const lacksCoverage = isCoverageRequired && report.uncoveredOperationNames.length > 0;
+  const lacksCoverage = isFullRun && report.uncoveredOperationNames.length > 0;
   return hasJestPassed && violationCount === 0 && !lacksCoverage ? 0 : 1;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -39,7 +39,13 @@ export function Chip({
     >
       <View style={[styles.chip, isFlexible && styles.flexibleChip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size="medium" color={color} />}
-        <Text variant="secondary" color={color} isStrong numberOfLines={1}>
+        <Text
+          variant="secondary"
+          color={color}
+          isStrong
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size="small" color={color} />}

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, sizes, spacing, type ColorName, type Tone } from '../../theme';
 import { Badge, type Status } from '../atoms/Badge';
@@ -60,23 +60,25 @@ export function ListRow({
   touchableProps,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const lineCount = maxLineCount && Math.round(maxLineCount * Math.max(fontScale, 1));
   const contentStyle = [styles.content, Boolean(control) && styles.contentBesideControl];
   const content = (
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : iconTone} />}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text
             variant={titleVariant}
             color={isDisabled ? 'textSubtle' : titleColor}
             isStrong
-            numberOfLines={maxLineCount}
+            numberOfLines={lineCount}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant={subtitleVariant} color={subtitleColor} numberOfLines={maxLineCount}>
+            <Text variant={subtitleVariant} color={subtitleColor} numberOfLines={lineCount}>
               {subtitle}
             </Text>
           ) : null}
@@ -129,7 +131,7 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  texts: { flexGrow: 1, flexShrink: 1 },
   contentBesideControl: { paddingRight: spacing.xs },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 }));

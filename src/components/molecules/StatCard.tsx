@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, typography, type Tone } from '../../theme';
+import { COMPACT_FONT_SCALE, sizes, typography, type Tone } from '../../theme';
 import { Card } from '../atoms/Card';
 import type { LucideIcon } from '../atoms/Icon';
 import { IconTile } from '../atoms/IconTile';
@@ -42,11 +42,11 @@ export function StatCard({
         {icon && <IconTile icon={icon} tone={tone} />}
       </HStack>
       <VStack gap="none">
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {label}
         </Text>
         {caption !== undefined && (
-          <Text variant="caption" color="textSubtle">
+          <Text variant="caption" color="textSubtle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {caption}
           </Text>
         )}

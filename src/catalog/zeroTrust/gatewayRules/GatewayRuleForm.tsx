@@ -44,7 +44,6 @@ const domainsStep: FormStep<RuleFormValues> = {
       name="domains"
       variant="code"
       multiline
-      keyboardType="url"
       label={t('fields.domains')}
       hint={t('form.domainsHint')}
     />
