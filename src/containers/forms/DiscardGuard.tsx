@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 
-import { ConfirmDialog } from '../../components';
+import { ConfirmDialog, type Confirmation } from '../../components';
 import { useAppNavigation } from '../../hooks';
 import { getTranslator } from '../../i18n';
 
@@ -11,10 +11,16 @@ interface DiscardGuardProps {
   isActive: boolean;
   /** Keeps the screen without asking: closing it would not cancel the request, only lose its result. */
   isSending?: boolean;
+  /** Replaces the question about discarding edits. */
+  confirmation?: Confirmation;
 }
 
 /** While `isActive`, asks before its screen is removed by Cancel, the back button or a link. */
-export function DiscardGuard({ isActive, isSending = false }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({
+  isActive,
+  isSending = false,
+  confirmation,
+}: DiscardGuardProps): ReactElement {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const confirmedAction = useRef<NavigationAction>(null);
@@ -32,6 +38,7 @@ export function DiscardGuard({ isActive, isSending = false }: DiscardGuardProps)
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
+      {...confirmation}
       onClose={() => setBlockedAction(null)}
       onConfirm={() => {
         confirmedAction.current = blockedAction;
