@@ -1,6 +1,18 @@
+import { accountMembers } from '../../../dev/server/routes/account/memberFixtures';
+import { getWriteRequests } from '../../../dev/server/writeRequests';
 import { formatAuditSentence } from '../../../src/catalog/account/auditLogs/presentation';
+import { buildAccessChange } from '../../../src/catalog/account/members/changes';
+import {
+  createAlertSchema,
+  toAlertValues,
+} from '../../../src/catalog/account/notificationPolicies/formValues';
 import { getMonthlyTotals } from '../../../src/core/billing/monthlyTotals';
 import { getTokenProtection } from '../../../src/core/token/tokenProtection';
+import { executeChange } from '../../../src/store/changes/executeChange';
+import { setUpFakeProvider } from '../../support/fakeProvider';
+import { createSession } from '../../support/testStore';
+
+const provider = setUpFakeProvider();
 
 test.each([
   ['Create DNS Record', 'Someone created a DNS record'],
@@ -40,3 +52,51 @@ test('totals monthly charges per currency', () => {
 
   expect(Object.fromEntries(totals)).toEqual({ USD: 20, EUR: 10 });
 });
+
+test.each([
+  ['role', 'billing@example.com'],
+  ['policy', 'ops@example.com'],
+])(
+  'reports a conflict for a %s that a member gained after the form opened',
+  async (_grant, email) => {
+    const { store, scope } = await createSession(provider);
+    const { id } = accountMembers
+      .get(provider.state, scope.accountId)
+      .find(member => member.email === email);
+    const change = buildAccessChange(scope, { id, email }, undefined, () => ({
+      email,
+      roleIds: ['role'],
+      resourceGroupIds: ['group'],
+    }));
+
+    const outcome = await store.dispatch(
+      executeChange({ ...change, scope, permission: 'accountSettings.edit' }),
+    );
+
+    expect(outcome).toMatchObject({ error: { kind: 'conflict' } });
+    expect(getWriteRequests(provider)).toEqual([]);
+  },
+);
+
+test.each([
+  [{}, true],
+  [{ zones: ['zone'] }, false],
+])(
+  'validates an empty required filter of an alert that has the filters %j as %s',
+  (filters, expected) => {
+    const types = [{ type: 'origin', filter_options: [{ Key: 'zones', Range: '1-n' }] }];
+    const policy = {
+      id: '1',
+      alert_type: 'origin',
+      filters,
+      mechanisms: { email: [{ id: 'ops@example.com' }] },
+    };
+
+    const result = createAlertSchema(types, policy).safeParse({
+      ...toAlertValues(policy),
+      filters: {},
+    });
+
+    expect(result.success).toBe(expected);
+  },
+);

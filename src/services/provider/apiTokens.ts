@@ -2,6 +2,11 @@ import type { TokenIdentity } from '../../core/connection/connection';
 import type { TokenPolicy } from '../../core/permissions/tokenPolicies';
 import { encodePath, listAllPages, type ListOptions, type ProviderClient } from './client';
 
+interface IpFilter {
+  in?: string[] | null;
+  not_in?: string[] | null;
+}
+
 export interface ApiToken {
   id: string;
   name?: string;
@@ -10,7 +15,8 @@ export interface ApiToken {
   last_used_on?: string | null;
   not_before?: string | null;
   expires_on?: string | null;
-  condition?: { request_ip?: { in?: string[] | null; not_in?: string[] | null } | null } | null;
+  /** The schema names the filter `request_ip`, and the provider's Go SDK reads `request.ip`. */
+  condition?: { request_ip?: IpFilter | null; 'request.ip'?: IpFilter | null } | null;
   policies?: Partial<TokenPolicy>[] | null;
 }
 

@@ -17,11 +17,12 @@ export interface AuditEvent {
 
 const DAY_MS = 86_400_000;
 
-// An event's resource holds the request and response bodies, which can contain secrets.
-function omitBodies({ resource, ...event }: AuditEvent): AuditEvent {
+// `resource` holds the request and response bodies and `raw` the URI, which can contain secrets.
+function omitRequestData({ resource, raw, ...event }: AuditEvent): AuditEvent {
   return {
     ...event,
     resource: { id: resource?.id, product: resource?.product, type: resource?.type },
+    raw: { cf_ray_id: raw?.cf_ray_id, user_agent: raw?.user_agent },
   };
 }
 
@@ -43,10 +44,10 @@ export async function listAuditEvents(
         direction: 'desc',
         limit: 1000,
       },
-      onProgress: loadedEvents => onProgress?.(loadedEvents.map(omitBodies)),
+      onProgress: loadedEvents => onProgress?.(loadedEvents.map(omitRequestData)),
     },
   );
-  return events.map(omitBodies);
+  return events.map(omitRequestData);
 }
 
 /** The API requires both bounds, so the path asks for one event of the previous day. */

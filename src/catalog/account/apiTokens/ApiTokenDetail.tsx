@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 
 import { Button, ResourceHeading, RowGroup, Screen, Section, ValueRow } from '../../../components';
+import { DiscardGuard } from '../../../containers';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { getTokenProtection } from '../../../core/token/tokenProtection';
 import { useAppSelector, useProviderQuery, useScreenTitle } from '../../../hooks';
@@ -24,7 +25,7 @@ export interface ApiTokenDetailProps {
 }
 
 function TokenRestrictions({ token }: { token: ApiToken }): ReactElement {
-  const addresses = token.condition?.request_ip;
+  const addresses = token.condition?.request_ip ?? token.condition?.['request.ip'];
   return (
     <Section title={tCommon('details')}>
       <RowGroup>
@@ -78,6 +79,15 @@ export function ApiTokenDetail({ scope, kind, tokenId }: ApiTokenDetailProps): R
         <RowGroup>
           <SecretValue label={t('secret.label')} value={secret} />
         </RowGroup>
+        <DiscardGuard
+          isActive
+          confirmation={{
+            title: t('secret.discard.title'),
+            message: t('secret.discard.message'),
+            confirmLabel: t('secret.discard.confirm'),
+            cancelLabel: t('secret.discard.cancel'),
+          }}
+        />
       </Screen>
     );
   }

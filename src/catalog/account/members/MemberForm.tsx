@@ -14,7 +14,12 @@ import type { Member, MemberPolicy, MemberRole } from '../../../services/provide
 import { defineFormPage, getPickerHint } from '../../shared';
 import { useFormatResourceScope } from '../useFormatResourceScope';
 import { buildAccessChange, buildInviteChange } from './changes';
-import { createMemberSchema, toGrantValues, type MemberValues } from './formValues';
+import {
+  createInvitationSchema,
+  memberAccessSchema,
+  toGrantValues,
+  type MemberValues,
+} from './formValues';
 import { formatResourceGroups, formatRoles, getMemberEmail } from './presentation';
 import { memberRolesQuery, membersQuery, resourceGroupsQuery } from './queries';
 
@@ -137,7 +142,7 @@ function MemberForm({ scope, member, policy }: MemberFormProps): ReactElement {
       scope={scope}
       permission="accountSettings.edit"
       isEdit={member !== undefined}
-      schema={createMemberSchema(member ? [] : members)}
+      schema={member ? memberAccessSchema : createInvitationSchema(members)}
       initialValues={initialValues}
       steps={member ? [accessStep] : [emailStep, accessStep]}
       describeValues={values =>

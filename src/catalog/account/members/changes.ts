@@ -26,7 +26,7 @@ export function buildInviteChange({ accountId }: AccountScope, values: MemberVal
   };
 }
 
-/** Edits `policy`, or adds one without it. The member's other policies are sent unchanged. */
+/** Edits `policy`, or adds the first allow policy without it. Other policies are sent unchanged. */
 export function buildAccessChange(
   { accountId }: AccountScope,
   member: Member,
@@ -43,7 +43,13 @@ export function buildAccessChange(
       const isSolePolicy = allowPolicies.length === 1 && listAllowPolicies(member).length === 1;
       const remotePolicy =
         policy && allowPolicies.find(({ id }) => isSolePolicy || id === policy.id);
-      if (policy && !remotePolicy) {
+      // PUT drops the deprecated roles, and the review has warned only of those in `member`.
+      const hasUnreviewedRole = (remoteMember.roles ?? []).some(
+        ({ id }) => !member.roles?.some(role => role.id === id),
+      );
+      // Without `policy`, a remote policy is either unreviewed or the result of a lost response.
+      const hasPolicyConflict = policy ? !remotePolicy : allowPolicies.length > 0;
+      if (hasPolicyConflict || hasUnreviewedRole) {
         throw new ProviderRequestError({ kind: 'conflict' });
       }
       return replaceMemberPolicies(client, accountId, member.id, [

@@ -13,17 +13,22 @@ export interface MemberValues {
   resourceGroupIds: string[];
 }
 
-export function createMemberSchema(
+/** An edit neither shows nor sends `email`, so any value is valid. */
+export const memberAccessSchema = z.object({
+  email: z.string(),
+  roleIds: z.array(z.string()).min(1, t('form.missingRoles')),
+  resourceGroupIds: z.array(z.string()).min(1, t('form.missingResources')),
+});
+
+export function createInvitationSchema(
   otherMembers: readonly Member[],
 ): z.ZodType<MemberValues, MemberValues> {
   const usedEmails = otherMembers.map(member => getMemberEmail(member).toLowerCase());
-  return z.object({
+  return memberAccessSchema.extend({
     email: createEmailAddressSchema(t('form.invalidEmail')).refine(
       email => !usedEmails.includes(email.toLowerCase()),
       t('form.duplicate'),
     ),
-    roleIds: z.array(z.string()).min(1, t('form.missingRoles')),
-    resourceGroupIds: z.array(z.string()).min(1, t('form.missingResources')),
   });
 }
 

@@ -38,6 +38,9 @@ export function createAlertSchema(
   const hasOtherRecipients = listOtherRecipients(policy ?? {}).length > 0;
   const listFilters = (type: string): AlertFilterOption[] =>
     listSelectableFilters(findAlertType(types, type));
+  // The provider has accepted `policy`, so an edit does not require a filter that it lacks.
+  const isValueRequired = (filter: AlertFilterOption): boolean =>
+    isFilterRequired(filter) && (!policy || filter.Key in omitEmptyFilters(policy.filters));
   return z
     .object({
       type: z.string().min(1, t('form.missingType')),
@@ -51,7 +54,7 @@ export function createAlertSchema(
     .refine(
       ({ type, filters }) =>
         listFilters(type)
-          .filter(isFilterRequired)
+          .filter(isValueRequired)
           .every(filter => filter.Key in filters),
       { path: ['filters'], error: t('form.missingFilter') },
     )

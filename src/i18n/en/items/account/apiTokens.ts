@@ -101,5 +101,11 @@ export const apiTokens = {
     label: 'New secret',
     warning: 'Copy it now. Edgehelm doesn’t keep it, and it can’t be shown again.',
     dismiss: 'I’ve saved it',
+    discard: {
+      title: 'Leave without saving the secret?',
+      message: 'It can’t be shown again, and the old one no longer works.',
+      confirm: 'Leave',
+      cancel: 'Stay',
+    },
   },
 } as const;
