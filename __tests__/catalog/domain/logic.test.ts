@@ -3,6 +3,11 @@ import fc from 'fast-check';
 import { registrationUpdateState } from '../../../dev/server/routes/domain/registrations';
 import { zones } from '../../../dev/server/state/zones';
 import { getWriteRequests } from '../../../dev/server/writeRequests';
+import {
+  createEmailRuleSchema,
+  NEW_RULE_VALUES,
+  toEmailRuleInput,
+} from '../../../src/catalog/domain/emailRouting/formValues';
 import { buildAutoRenewConfirmation } from '../../../src/catalog/domain/registrations/changes';
 import { searchCatalog } from '../../../src/catalog/searchCatalog';
 import { normalizeEmailAddress, parseLocalPart } from '../../../src/core/network/emailAddress';
@@ -104,4 +109,20 @@ test.each([
   const [{ status }] = await Promise.allSettled([deleteZone(client, scope.zoneId)]);
 
   expect(status).toBe(expected);
+});
+
+test.each(['Sales', 'büro'])('keeps the existing local part %j in an edit', localPart => {
+  const values = { ...NEW_RULE_VALUES, localPart, action: 'drop' };
+
+  expect(createEmailRuleSchema('example.com', [], localPart).parse(values)).toEqual(values);
+});
+
+test('keeps the domain of the remote email rule', () => {
+  const matchers = [{ type: 'literal', field: 'to', value: 'sales@eu.example.com' }];
+
+  const input = toEmailRuleInput({ ...NEW_RULE_VALUES, localPart: 'sales' }, 'example.com', {
+    matchers,
+  });
+
+  expect(input.matchers).toEqual(matchers);
 });

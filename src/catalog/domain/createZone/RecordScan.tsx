@@ -24,7 +24,7 @@ import { defineProviderQuery } from '../../../store/queries/defineProviderQuery'
 const t = getTranslator('createZone');
 
 const POLLING_INTERVAL_MS = 3000;
-// The API does not report the end of a scan.
+// The API does not report the end of a scan, so polling continues after records are accepted.
 const SCAN_TIMEOUT_MS = 45_000;
 
 const scannedRecordsQuery = defineProviderQuery<ZoneScope, ScannedRecord[]>({
@@ -83,7 +83,6 @@ export function RecordScan({ scope, zone }: { scope: ZoneScope; zone: Zone }): R
           reviewScannedRecords(client, zone.id, acceptedRecords, rejectedRecords),
       },
       successMessage: t('records.accepted'),
-      onSuccess: () => setScanStatus('idle'),
     });
   }
 
@@ -100,7 +99,7 @@ export function RecordScan({ scope, zone }: { scope: ZoneScope; zone: Zone }): R
           <SwitchRow
             key={record.id}
             title={joinDetails(record.type, formatHostname(record.name))}
-            subtitle={formatAnswer(record)}
+            subtitle={joinDetails(formatAnswer(record), record.proxied && t('records.proxied'))}
             isOn={!rejectedIds.includes(record.id)}
             onChange={isOn =>
               setRejectedIds(ids =>

@@ -2,10 +2,17 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactElement } from 'react';
 
-import { NumberedSteps, ResourceHeading, RowGroup, Section, ValueRow } from '../../../components';
+import {
+  Banner,
+  NumberedSteps,
+  ResourceHeading,
+  RowGroup,
+  Section,
+  ValueRow,
+} from '../../../components';
 import { ChangeSection, useConfirmChange, type ChangeConfirmation } from '../../../containers';
 import type { ZoneScope } from '../../../core/scope/providerScope';
-import { useCopyToClipboard, useProviderQuery, useScopeNames } from '../../../hooks';
+import { useCopyToClipboard, useProviderQuery, useScopeNames, useZone } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { getDnssec, setDnssecEnabled, type Dnssec } from '../../../services/provider/dnssec';
 import { defineProviderQuery } from '../../../store/queries/defineProviderQuery';
@@ -88,6 +95,8 @@ function RegistrarValues({ title, values }: RegistrarValuesProps): ReactElement 
 export function DnssecOverview({ scope }: { scope: ZoneScope }): ReactElement {
   const confirmChange = useConfirmChange();
   const { zoneName } = useScopeNames(scope);
+  const zoneStatus = useZone(scope)?.status ?? 'unknown';
+  const isZoneInactive = zoneStatus !== 'active' && zoneStatus !== 'unknown';
   const enableAction: MainAction = {
     label: t('enable.action'),
     permission: 'dns.edit',
@@ -108,6 +117,7 @@ export function DnssecOverview({ scope }: { scope: ZoneScope }): ReactElement {
             status={describeStatus(dnssec.status)}
             explanation={describeStatus(dnssec.status).explanation}
           />
+          {isZoneInactive && <Banner tone="warning" message={t('inactiveZoneWarning')} />}
           {dnssec.status === 'disabled' && (
             <Section title={t('steps.title')}>
               <NumberedSteps steps={[t('steps.enable'), ...REGISTRAR_STEPS]} />

@@ -128,6 +128,7 @@ function EmailRuleForm({ scope, rule }: EmailRuleFormProps): ReactElement {
       schema={createEmailRuleSchema(
         domain,
         rules.filter(({ matchers }) => matchers?.[0]?.value !== currentAddress),
+        currentAddress?.split('@')[0],
       )}
       initialValues={rule ? toEmailRuleValues(rule) : NEW_RULE_VALUES}
       steps={domain === null ? [actionStep] : [createAddressStep(domain), actionStep]}

@@ -15,6 +15,8 @@ import { routingSettingsQuery } from './queries';
 
 const t = getTranslator('emailRouting');
 
+const DNS_ERROR_STATUSES = ['unconfigured', 'misconfigured', 'misconfigured/locked'];
+
 /** Offers to add the mail records. It renders nothing unless `settings` reports a problem. */
 export function RoutingSetup({
   scope,
@@ -27,7 +29,7 @@ export function RoutingSetup({
   const { zoneName } = useScopeNames(scope);
   if (
     settings === undefined ||
-    (settings.enabled && !settings.status?.startsWith('misconfigured'))
+    (settings.enabled && !DNS_ERROR_STATUSES.includes(settings.status ?? ''))
   ) {
     return null;
   }

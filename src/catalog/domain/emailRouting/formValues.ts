@@ -23,10 +23,14 @@ export const NEW_RULE_VALUES: EmailRuleValues = {
   enabled: true,
 };
 
-/** `domain` is `null` for the catch-all rule, which has no address. */
+/**
+ * `domain` is `null` for the catch-all rule, which has no address. `currentLocalPart` is accepted
+ * without normalization, so that editing another field leaves the address as it is.
+ */
 export function createEmailRuleSchema(
   domain: string | null,
   otherRules: readonly EmailRule[],
+  currentLocalPart?: string,
 ): z.ZodType<EmailRuleValues, EmailRuleValues> {
   const usedAddresses = otherRules.map(rule => rule.matchers?.[0]?.value?.toLowerCase());
   return z
@@ -35,10 +39,11 @@ export function createEmailRuleSchema(
         domain === null
           ? z.string()
           : createNormalizedTextSchema(
-              text => parseLocalPart(text, domain),
+              text => (text === currentLocalPart ? text : parseLocalPart(text, domain)),
               t('form.invalidAddress', { zoneName: formatHostname(domain) }),
             ).refine(
-              localPart => !usedAddresses.includes(`${localPart}@${domain}`),
+              localPart =>
+                localPart === currentLocalPart || !usedAddresses.includes(`${localPart}@${domain}`),
               t('form.duplicate'),
             ),
       action: z.enum(['forward', 'drop', 'keep']),
@@ -70,6 +75,8 @@ export function toEmailRuleInput(
   rule?: EmailRuleInput,
 ): EmailRuleInput {
   const [matcher, ...otherMatchers] = rule?.matchers ?? [];
+  // `rule` can have moved to another subdomain since the form opened.
+  const ruleDomain = matcher?.value?.split('@')[1];
   const sameTypeAction = rule?.actions?.find(({ type }) => type === action);
   return {
     enabled,
@@ -77,7 +84,12 @@ export function toEmailRuleInput(
       domain === null
         ? [{ type: 'all' }]
         : [
-            { ...matcher, type: 'literal', field: 'to', value: `${localPart}@${domain}` },
+            {
+              ...matcher,
+              type: 'literal',
+              field: 'to',
+              value: `${localPart}@${ruleDomain ?? domain}`,
+            },
             ...otherMatchers,
           ],
     actions:

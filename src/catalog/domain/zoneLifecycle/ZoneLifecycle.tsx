@@ -47,9 +47,12 @@ function buildPauseConfirmation(
   };
 }
 
-function explainStatus({ paused, status }: Zone): string {
+function explainStatus({ paused, status }: Zone): string | undefined {
   if (paused) {
     return t('explanations.paused');
+  }
+  if (status === 'unknown') {
+    return undefined;
   }
   return t(status === 'active' ? 'explanations.active' : 'explanations.inactive');
 }

@@ -43,6 +43,7 @@ export const createZone = {
     acceptActivity_one: 'Add {{count}} scanned record to {{zoneName}}',
     acceptActivity_other: 'Add {{count}} scanned records to {{zoneName}}',
     accepted: 'Records added',
+    proxied: 'Proxied',
   },
   nameServers: {
     title: '2. Switch name servers',

@@ -26,6 +26,8 @@ export const dnssec = {
       explanation: 'Check that the DS record at your registrar matches the values below.',
     },
   },
+  inactiveZoneWarning:
+    'This domain isn’t using Cloudflare’s name servers. Adding the DS record before it does takes the site and its mail offline.',
   steps: {
     title: 'How it works',
     registrarTitle: 'At your registrar',
@@ -58,7 +60,7 @@ export const dnssec = {
     action: 'Turn off DNSSEC',
     title: 'Turn off DNSSEC for {{zoneName}}?',
     message:
-      'First remove the DS record at your registrar, and wait a day or two for it to expire.',
+      'First remove the DS record at your registrar, and wait a day or two for it to expire. Cloudflare Registrar removes it for you.',
     warning:
       'If the registrar still publishes the DS record, the site and its mail become unreachable.',
     activity: 'Turn off DNSSEC for {{zoneName}}',

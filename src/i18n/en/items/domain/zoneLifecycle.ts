@@ -24,7 +24,7 @@ export const zoneLifecycle = {
     hint: 'Keeps every record and setting',
     title: 'Pause Cloudflare on {{zoneName}}?',
     message:
-      'Visitors to {{zoneName}} go straight to your server, without the firewall, cache or Workers.',
+      'Visitors to {{zoneName}} go straight to your server, without the firewall, Access sign-in or cache. Sites that run on Workers or a tunnel go offline.',
     warning:
       'Your server’s address becomes public, and HTTPS works only if it has a trusted certificate of its own.',
     activity: 'Pause Cloudflare on {{zoneName}}',
