@@ -227,6 +227,16 @@ export function describeChanges(provider) {
       expect(JSON.stringify(getActivityEntries())).not.toContain(SECRET);
     });
 
+    test('returns the provider message for display', async () => {
+      const { target, sendChange } = await openProduct(firewallProduct);
+
+      const outcome = await sendChange(
+        buildCreateChange(target, { action: 'block', expression: `${HEADER_CONDITION} and` }),
+      );
+
+      expect(outcome.error.message).toContain(HEADER_CONDITION);
+    });
+
     test('stores no provider message that quotes the value', async () => {
       const { target, sendChange, getActivityEntries } = await openProduct(firewallProduct);
 

@@ -1,5 +1,6 @@
 import { setUpFakeProvider } from '../../support/fakeProvider';
 import { describeChanges } from './changes.suite';
+import { describeConcurrentEdits } from './concurrentEdits.suite';
 import { describeFirewallRules } from './firewall.suite';
 import { describeFormValues } from './formValues.suite';
 import { describeProductForms } from './productForms.suite';
@@ -11,6 +12,7 @@ const provider = setUpFakeProvider();
 describeSentences();
 describeWarnings();
 describeFormValues(provider);
+describeConcurrentEdits(provider);
 describeChanges(provider);
 describeFirewallRules(provider);
 describeProductForms(provider);

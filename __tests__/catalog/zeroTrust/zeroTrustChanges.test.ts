@@ -19,6 +19,7 @@ import { describeConditions } from '../../../src/catalog/zeroTrust/gatewayRules/
 import { gatewayRulesQuery } from '../../../src/catalog/zeroTrust/gatewayRules/queries';
 import * as tokenChanges from '../../../src/catalog/zeroTrust/serviceTokens/changes';
 import { mergeEdits } from '../../../src/core/change/mergeEdits';
+import { executeChange } from '../../../src/store/changes/executeChange';
 import { getWriteRequests, setUpFakeProvider } from '../../support/fakeProvider';
 import { createSession } from '../../support/testStore';
 import { ACCOUNT_PATH, applyEdits, findFixture, sendChange } from '../../support/accountItems';
@@ -254,6 +255,22 @@ describe('Gateway rules', () => {
   const getRule = (name = 'Streaming at work') => findFixture(provider, gatewayRules, name);
   const getPath = rule => `${ACCOUNT_PATH}/gateway/rules/${rule.id}`;
   const sendRuleChange = buildChange => sendChange(provider, 'zeroTrust.edit', buildChange);
+
+  test.each([
+    ['sends the precedence while the order is unchanged', 0, undefined, [{ precedence: 1 }]],
+    ['is refused after a remote change to the order', 1, 'conflict', []],
+  ])('a move %s', async (_description, precedenceOffset, errorKind, expectedBodies) => {
+    const { store, scope } = await createSession(provider);
+    const { data: rules } = await store.dispatch(gatewayRulesQuery.refetch(scope));
+    getRule('Partner tools').precedence += precedenceOffset;
+
+    const outcome = await store.dispatch(
+      executeChange(ruleChanges.buildMoveUpChange(scope, getRule(), 1, rules)),
+    );
+
+    expect(outcome.error?.kind).toBe(errorKind);
+    expect(getWriteRequests(provider).map(({ body }) => body)).toEqual(expectedBodies);
+  });
 
   test.each([
     [

@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { buildCreateChange, buildUpdateChange } from './changes';
 import { DryRunStatus } from './DryRunStatus';
+import { groupBehaviorFields } from './groupBehaviorFields';
 import { describeRuleEffect, describeRuleFields, formatOtherSettings } from './presentation';
 import type {
   BaseFormValues,
@@ -55,7 +56,7 @@ function locateError<Values extends BaseFormValues>(
 
 export function RuleForm<Definition extends BaseDefinition, Values extends BaseFormValues>({
   product,
-  form,
+  form: productForm,
   scope,
   ruleId,
   isCopy,
@@ -75,6 +76,7 @@ export function RuleForm<Definition extends BaseDefinition, Values extends BaseF
     );
   }
 
+  const form = groupBehaviorFields(productForm);
   const { editPermission, loadDryRunEditor } = product;
   const editedRule = isCopy ? undefined : sourceRule;
   const source = sourceRule ? product.toDefinition(sourceRule) : form.createBlankDefinition(zone);

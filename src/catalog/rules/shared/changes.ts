@@ -1,6 +1,5 @@
 import type { UndoRecord } from '../../../core/activity/activityEntry';
 import { diffFieldValues } from '../../../core/change/fieldChanges';
-import { ProviderRequestError, toProviderError } from '../../../core/errors/providerError';
 import { isRuleEnabled, type BaseDefinition, type StoredRule } from '../../../core/rules/rule';
 import type { ZoneScope } from '../../../core/scope/providerScope';
 import { getTranslator } from '../../../i18n';
@@ -24,15 +23,6 @@ interface RuleWrite<Definition> {
   /** The versions of the rule that the user saw. The first one names the activity entry. */
   definitions: [Definition, ...Definition[]];
   send: (editor: RuleEditor<Definition>) => Promise<RuleUndoPayload<Definition> | undefined>;
-}
-
-// The provider's message can quote the rule, and the activity log stores it.
-function withholdMessage(error: unknown): ProviderRequestError {
-  const providerError = toProviderError(error);
-  return new ProviderRequestError({
-    ...providerError,
-    message: providerError.message && t('activity.withheldReason'),
-  });
 }
 
 /** Every write first reads the list again, so none is based on a stale or failed read. */
@@ -61,14 +51,8 @@ function buildChange<Definition extends BaseDefinition>(
       name: formatRuleName(product.describeRule(definitions[0])),
     }),
     invalidates: [product.query],
-    async sendRequest(client) {
-      const editor = await product.loadEditor(client, scope.zoneId);
-      try {
-        return await send(editor);
-      } catch (error) {
-        throw hasSensitiveValue ? withholdMessage(error) : error;
-      }
-    },
+    hasSensitiveValue,
+    sendRequest: async client => send(await product.loadEditor(client, scope.zoneId)),
     createUndo: hasSensitiveValue ? undefined : createUndo,
   };
 }

@@ -71,6 +71,10 @@ export interface RuleProduct<Definition extends BaseDefinition> {
 }
 
 export interface BaseFormValues {
+  /** Absent for a page rule. */
+  name?: string;
+  /** The condition and action fields as one value. `groupBehaviorFields` maintains it. */
+  behavior?: object;
   isEnabled: boolean;
   /** Applies to a new rule only. */
   runsFirst: boolean;

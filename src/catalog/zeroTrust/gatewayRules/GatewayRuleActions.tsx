@@ -48,7 +48,7 @@ export function GatewayRuleActions({
           message: t('moveUp.message', { otherName: otherRule.name }),
           emphasis: [otherRule.name],
           confirmLabel: t('moveUp.action'),
-          change: buildMoveUpChange(scope, rule, precedence),
+          change: buildMoveUpChange(scope, rule, precedence, allRules),
           successMessage: t('moveUp.done'),
         }}
       />

@@ -5,6 +5,7 @@ import {
   createGatewayRule,
   deleteGatewayRule,
   getGatewayRule,
+  listGatewayRules,
   patchGatewayRule,
   updateGatewayRule,
   type GatewayRule,
@@ -81,16 +82,26 @@ export function buildToggleChange(
   };
 }
 
+function getPrecedencesById(rules: readonly GatewayRule[]): Record<string, unknown> {
+  return Object.fromEntries(rules.map(({ id, precedence }) => [id, precedence]));
+}
+
+/** `precedence` is relative to `allRules`, so the move is refused when their order has changed. */
 export function buildMoveUpChange(
   scope: AccountScope,
   { id, name }: GatewayRule,
   precedence: number,
+  allRules: readonly GatewayRule[],
 ): Change {
   return {
     ...RULE_CHANGE,
     scope,
     summary: t('activity.moveUp', { name }),
-    sendRequest: client => patchGatewayRule(client, scope.accountId, id, { precedence }),
+    async sendRequest(client) {
+      const currentRules = await listGatewayRules(client, scope.accountId);
+      assertUnchanged(getPrecedencesById(allRules), getPrecedencesById(currentRules));
+      return patchGatewayRule(client, scope.accountId, id, { precedence });
+    },
   };
 }
 

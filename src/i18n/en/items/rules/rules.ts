@@ -92,7 +92,6 @@ export const rules = {
     turnOff: 'Turn off {{noun}} “{{name}}”',
     move: 'Move {{noun}} “{{name}}”',
     delete: 'Delete {{noun}} “{{name}}”',
-    withheldReason: 'Its reason is left out, because it can quote a header or cookie value.',
   },
   otherSettings: {
     additional_cacheable_ports: 'Extra cached ports',
