@@ -29,15 +29,22 @@ export const INVALID_IDENTIFIER = {
   message: 'Could not route to the resource, perhaps your object identifier is invalid?',
 };
 
+/** Returns `item`, or throws a 404 with `notFoundError` when it is undefined. */
+export function requireResource<Item>(item: Item | undefined, notFoundError: ApiMessage): Item {
+  if (item === undefined) {
+    throw new ApiError(404, notFoundError);
+  }
+  return item;
+}
+
 /** Returns the item whose `id` is `itemId`, or throws a 404 with `notFoundError`. */
 export function requireItem<Item extends { id: string }>(
   items: readonly Item[],
   itemId: string,
   notFoundError: ApiMessage = INVALID_IDENTIFIER,
 ): Item {
-  const item = items.find(({ id }) => id === itemId);
-  if (!item) {
-    throw new ApiError(404, notFoundError);
-  }
-  return item;
+  return requireResource(
+    items.find(({ id }) => id === itemId),
+    notFoundError,
+  );
 }

@@ -1,7 +1,8 @@
-import { ACCOUNT_IDS } from '../fixtureIds';
 import type { ProviderContext } from '../http/context';
 import { requireItem } from '../http/errors';
-import { defineCollection, type Collection } from './providerState';
+import { defineAccountList, getAccountItems } from './accountList';
+import type { Collection } from './providerState';
+import { removeListItem } from './removeListItem';
 
 interface AccountResources<Resource> extends Collection<Resource[]> {
   /** Returns the stored array of the request's account. */
@@ -18,8 +19,8 @@ export function defineAccountResources<Resource extends { id: string }>(
   createFixtures: () => Resource[],
 ): AccountResources<Resource> {
   const resources: AccountResources<Resource> = {
-    ...defineCollection(accountId => (accountId === ACCOUNT_IDS.sandbox ? [] : createFixtures())),
-    list: context => resources.get(context.var.state, context.var.account.id),
+    ...defineAccountList(createFixtures),
+    list: context => getAccountItems(context, resources),
     require: context => requireItem(resources.list(context), context.req.param(idParameter) ?? ''),
     replace(context, replacement) {
       const list = resources.list(context);
@@ -28,7 +29,7 @@ export function defineAccountResources<Resource extends { id: string }>(
     },
     remove(context) {
       const resource = resources.require(context);
-      resources.list(context).splice(resources.list(context).indexOf(resource), 1);
+      removeListItem(resources.list(context), resource);
       return resource;
     },
   };

@@ -10,6 +10,7 @@ import { requirePermission } from '../../middleware/authorization';
 import type { PermissionName } from '../../permissionNames';
 import { deriveId, generateId } from '../../state/ids';
 import { defineCollection } from '../../state/providerState';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp } from '../../state/timestamps';
 import { serializeToken } from '../core/tokenDetails';
 
@@ -136,7 +137,7 @@ function addTokenRoutes(
 
   apiTokenRoutes.delete(tokenPath, requireWrite, context => {
     const token = requireToken(context);
-    listTokens(context).splice(listTokens(context).indexOf(token), 1);
+    removeListItem(listTokens(context), token);
     return sendResult(context, { id: token.id });
   });
 }

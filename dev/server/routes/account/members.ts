@@ -7,6 +7,7 @@ import { sendPage } from '../../http/pagination';
 import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
 import { generateId } from '../../state/ids';
+import { removeListItem } from '../../state/removeListItem';
 import {
   accountMembers,
   getResourceGroups,
@@ -105,6 +106,6 @@ memberRoutes.put(MEMBER_PATH, requireWrite, async context => {
 
 memberRoutes.delete(MEMBER_PATH, requireWrite, context => {
   const member = requireMember(context);
-  listMembers(context).splice(listMembers(context).indexOf(member), 1);
+  removeListItem(listMembers(context), member);
   return sendResult(context, { id: member.id });
 });

@@ -7,7 +7,7 @@ import { getTimestamp, isPast } from '../../state/timestamps';
 import { hasPlan } from '../../state/zones';
 
 /** Keyed by zone id: the earliest time at which a check is accepted. */
-export const nextActivationCheckTimes = defineCollection(() => getTimestamp());
+const nextActivationCheckTimes = defineCollection(() => getTimestamp());
 
 const requireWrite = requirePermission('Zone Write');
 

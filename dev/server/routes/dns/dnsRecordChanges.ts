@@ -2,6 +2,7 @@ import type { ProviderContext } from '../../http/context';
 import { ApiError, requireItem } from '../../http/errors';
 import { generateId } from '../../state/ids';
 import type { ProviderState } from '../../state/providerState';
+import { removeListItem } from '../../state/removeListItem';
 import type { Zone } from '../../state/zones';
 import { createDnsRecord, type DnsRecord, type DnsRecordInput } from './dnsRecord';
 import { dnsRecords } from './dnsRecordFixtures';
@@ -70,6 +71,6 @@ export function patchRecord(
 export function deleteRecord({ records }: Transaction, recordId: string): DnsRecord {
   const record = requireItem(records, recordId, RECORD_NOT_FOUND);
   validateNotManaged(record);
-  records.splice(records.indexOf(record), 1);
+  removeListItem(records, record);
   return record;
 }

@@ -8,6 +8,7 @@ import { requirePermission } from '../../middleware/authorization';
 import { getAccount } from '../../state/accounts';
 import { generateId } from '../../state/ids';
 import { defineCollection } from '../../state/providerState';
+import { removeListItem } from '../../state/removeListItem';
 import { createZone, zones } from '../../state/zones';
 import { serializeZone } from '../core/zones';
 import { createDnsRecord, dnsRecordInputSchema, type DnsRecord } from '../dns/dnsRecord';
@@ -64,7 +65,7 @@ zoneLifecycleRoutes.patch('/zones/:zoneId', requireZoneWrite, async context => {
 zoneLifecycleRoutes.delete('/zones/:zoneId', requireZoneWrite, context => {
   const { state, zone } = context.var;
   const accountZones = zones.get(state, zone.account.id);
-  accountZones.splice(accountZones.indexOf(zone), 1);
+  removeListItem(accountZones, zone);
   return sendResult(context, { id: zone.id });
 });
 

@@ -9,6 +9,7 @@ import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
 import { generateId } from '../../state/ids';
 import { defineCollection } from '../../state/providerState';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp } from '../../state/timestamps';
 import { ruleLists, type RuleList, type RuleListItem } from './ruleListFixtures';
 
@@ -147,7 +148,7 @@ ruleListRoutes.delete(LIST_PATH, requireWrite, context => {
   if (list.num_referencing_filters > 0) {
     throw new ApiError(400, { code: 10030, message: 'This list is referenced by a rule' });
   }
-  getLists(context).splice(getLists(context).indexOf(list), 1);
+  removeListItem(getLists(context), list);
   return sendResult(context, { id: list.id });
 });
 

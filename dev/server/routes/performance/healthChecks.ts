@@ -7,6 +7,7 @@ import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
 import { requirePlan } from '../../middleware/requirePlan';
 import { generateId } from '../../state/ids';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp } from '../../state/timestamps';
 import { hasPlan } from '../../state/zones';
 import {
@@ -81,6 +82,6 @@ healthCheckRoutes.patch(CHECK_PATH, requireWrite, async context => {
 
 healthCheckRoutes.delete(CHECK_PATH, requireWrite, context => {
   const check = requireCheck(context);
-  getChecks(context).splice(getChecks(context).indexOf(check), 1);
+  removeListItem(getChecks(context), check);
   return sendResult(context, { id: check.id });
 });

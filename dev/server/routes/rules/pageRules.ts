@@ -6,6 +6,7 @@ import { ApiError, requireItem } from '../../http/errors';
 import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
 import { generateId } from '../../state/ids';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp } from '../../state/timestamps';
 import { pageRules, type PageRule } from './pageRuleFixtures';
 
@@ -120,7 +121,7 @@ pageRuleRoutes.patch(RULE_PATH, requireWrite, async context => {
   validateTargets(context, { ...rule, ...fields });
   Object.assign(rule, fields, { modified_on: getTimestamp() });
   if (priority !== undefined) {
-    rules.splice(rules.indexOf(rule), 1);
+    removeListItem(rules, rule);
     rules.splice(priority - 1, 0, rule);
   }
   return sendResult(context, addPriority(context, rule));
@@ -129,6 +130,6 @@ pageRuleRoutes.patch(RULE_PATH, requireWrite, async context => {
 pageRuleRoutes.delete(RULE_PATH, requireWrite, context => {
   const rules = getRules(context);
   const rule = requireRule(context);
-  rules.splice(rules.indexOf(rule), 1);
+  removeListItem(rules, rule);
   return sendResult(context, { id: rule.id });
 });

@@ -7,6 +7,7 @@ import { sendPage } from '../../http/pagination';
 import { parseBody, parseQuery } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
 import { generateId } from '../../state/ids';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp } from '../../state/timestamps';
 import { hasPlan } from '../../state/zones';
 import { createIpAccessRule, IP_ACCESS_MODES, ipAccessRules } from './ipAccessRuleFixtures';
@@ -84,6 +85,6 @@ ipAccessRuleRoutes.delete(RULE_PATH, requireWrite, context => {
   const { state, zone } = context.var;
   const rules = ipAccessRules.get(state, zone.id);
   const rule = requireItem(rules, context.req.param('ruleId'), RULE_NOT_FOUND);
-  rules.splice(rules.indexOf(rule), 1);
+  removeListItem(rules, rule);
   return sendResult(context, { id: rule.id });
 });

@@ -2,18 +2,14 @@ import { z } from 'zod';
 
 import { createRouteApp, type ProviderContext } from '../../http/context';
 import { sendResult } from '../../http/envelope';
-import { ApiError } from '../../http/errors';
+import { ApiError, requireResource } from '../../http/errors';
 import { sendPage } from '../../http/pagination';
 import { parseBody, parseQuery } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
+import { defineAccountList, getAccountItems } from '../../state/accountList';
 import { deriveId, deriveUuid, generateUuid } from '../../state/ids';
+import { removeListItem } from '../../state/removeListItem';
 import { DAY_MS, getTimestamp, isPast } from '../../state/timestamps';
-import {
-  defineAccountList,
-  getAccountItems,
-  removeListItem,
-  requireFound,
-} from '../workers/accountCollection';
 
 const DATABASES_PATH = '/accounts/:accountId/d1/database';
 const DATABASE_PATH = `${DATABASES_PATH}/:databaseId`;
@@ -87,7 +83,7 @@ const requireRead = requirePermission('D1 Read');
 const requireWrite = requirePermission('D1 Write');
 
 function requireDatabase(context: ProviderContext): StoredDatabase {
-  return requireFound(
+  return requireResource(
     getAccountItems(context, storedD1Databases).find(
       ({ database }) => database.uuid === context.req.param('databaseId'),
     ),

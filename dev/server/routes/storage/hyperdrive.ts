@@ -6,9 +6,10 @@ import { requireItem } from '../../http/errors';
 import { sendPage } from '../../http/pagination';
 import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
+import { defineAccountList, getAccountItems } from '../../state/accountList';
 import { deriveId } from '../../state/ids';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp } from '../../state/timestamps';
-import { defineAccountList, getAccountItems, removeListItem } from '../workers/accountCollection';
 
 const CONFIGS_PATH = '/accounts/:accountId/hyperdrive/configs';
 const CONFIG_PATH = `${CONFIGS_PATH}/:configId`;

@@ -2,12 +2,13 @@ import { z } from 'zod';
 
 import { createRouteApp, type ProviderContext } from '../../http/context';
 import { sendResult } from '../../http/envelope';
-import { ApiError, requireItem } from '../../http/errors';
+import { ApiError, requireItem, requireResource } from '../../http/errors';
 import { getCursorPage, sendPage } from '../../http/pagination';
 import { parseBody, parseQuery } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
+import { getAccountItems } from '../../state/accountList';
 import { generateId } from '../../state/ids';
-import { getAccountItems, removeListItem, requireFound } from '../workers/accountCollection';
+import { removeListItem } from '../../state/removeListItem';
 import { storedKvEntries, storedKvNamespaces, type StoredKvEntry } from './kvFixtures';
 import { parseMultipartBody } from './multipart';
 
@@ -63,7 +64,10 @@ function getEntries(context: ProviderContext): Map<string, StoredKvEntry> {
 }
 
 function requireEntry(context: ProviderContext): StoredKvEntry {
-  return requireFound(getEntries(context).get(context.req.param('keyName') ?? ''), KEY_NOT_FOUND);
+  return requireResource(
+    getEntries(context).get(context.req.param('keyName') ?? ''),
+    KEY_NOT_FOUND,
+  );
 }
 
 async function parseTitle(context: ProviderContext): Promise<string> {

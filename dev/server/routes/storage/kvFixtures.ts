@@ -1,8 +1,8 @@
 import { ACCOUNT_IDS } from '../../fixtureIds';
+import { defineAccountList } from '../../state/accountList';
 import { deriveId } from '../../state/ids';
 import { defineCollection } from '../../state/providerState';
 import { DAY_MS } from '../../state/timestamps';
-import { defineAccountList } from '../workers/accountCollection';
 
 export interface StoredKvEntry {
   value: Buffer;

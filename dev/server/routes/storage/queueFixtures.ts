@@ -1,6 +1,6 @@
+import { defineAccountList } from '../../state/accountList';
 import { deriveId } from '../../state/ids';
 import { getTimestamp } from '../../state/timestamps';
-import { defineAccountList } from '../workers/accountCollection';
 
 interface QueueResource {
   queue_id: string;

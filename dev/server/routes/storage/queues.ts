@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import { createRouteApp, type ProviderContext } from '../../http/context';
 import { sendResult } from '../../http/envelope';
-import { ApiError } from '../../http/errors';
+import { ApiError, requireResource } from '../../http/errors';
 import { sendPage } from '../../http/pagination';
 import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
+import { getAccountItems } from '../../state/accountList';
 import { generateId } from '../../state/ids';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp, isPast, MINUTE_MS } from '../../state/timestamps';
-import { getAccountItems, removeListItem, requireFound } from '../workers/accountCollection';
 import { createStoredQueue, storedQueues, type StoredQueue } from './queueFixtures';
 
 const QUEUES_PATH = '/accounts/:accountId/queues';
@@ -40,7 +41,7 @@ const requireRead = requirePermission('Queues Read', 'Workers Scripts Read');
 const requireWrite = requirePermission('Queues Write', 'Workers Scripts Write');
 
 function requireQueue(context: ProviderContext): StoredQueue {
-  return requireFound(
+  return requireResource(
     getAccountItems(context, storedQueues).find(
       ({ queue }) => queue.queue_id === context.req.param('queueId'),
     ),

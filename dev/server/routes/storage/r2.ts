@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { ACCOUNT_IDS } from '../../fixtureIds';
 import { createRouteApp, type ProviderContext } from '../../http/context';
 import { sendResult } from '../../http/envelope';
-import { ApiError } from '../../http/errors';
+import { ApiError, requireResource } from '../../http/errors';
 import { getCursorPage } from '../../http/pagination';
 import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
-import { getAccountItems, removeListItem, requireFound } from '../workers/accountCollection';
+import { getAccountItems } from '../../state/accountList';
+import { removeListItem } from '../../state/removeListItem';
 import { createStoredR2Bucket, storedR2Buckets, type StoredR2Bucket } from './r2Fixtures';
 
 const BUCKETS_PATH = '/accounts/:accountId/r2/buckets';
@@ -50,7 +51,7 @@ function getBuckets(context: ProviderContext): StoredR2Bucket[] {
 }
 
 function requireBucket(context: ProviderContext): StoredR2Bucket {
-  return requireFound(
+  return requireResource(
     getBuckets(context).find(({ bucket }) => bucket.name === context.req.param('bucketName')),
     BUCKET_NOT_FOUND,
   );

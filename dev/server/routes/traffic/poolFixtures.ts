@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { ACCOUNT_IDS } from '../../fixtureIds';
+import { defineAccountList } from '../../state/accountList';
 import { deriveId } from '../../state/ids';
-import { defineCollection } from '../../state/providerState';
 import { getTimestamp } from '../../state/timestamps';
 
 export const originSchema = z.looseObject({
@@ -106,8 +105,8 @@ export function computePoolHealth(pool: Pool): object {
 }
 
 /** Keyed by account id. The sandbox account has no Load Balancing subscription, and so no pools. */
-export const pools = defineCollection((accountId): Pool[] =>
-  (accountId === ACCOUNT_IDS.sandbox ? [] : createFixtures()).map((fields, index) => ({
+export const pools = defineAccountList((accountId): Pool[] =>
+  createFixtures().map((fields, index) => ({
     id: deriveId('pool', accountId, index),
     description: '',
     enabled: true,

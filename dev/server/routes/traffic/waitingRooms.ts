@@ -7,6 +7,7 @@ import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
 import { requirePlan } from '../../middleware/requirePlan';
 import { generateId } from '../../state/ids';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp } from '../../state/timestamps';
 import {
   computeQueueStatus,
@@ -76,6 +77,6 @@ waitingRoomRoutes.patch(ROOM_PATH, requireWrite, async context => {
 
 waitingRoomRoutes.delete(ROOM_PATH, requireWrite, context => {
   const room = requireRoom(context);
-  getRooms(context).splice(getRooms(context).indexOf(room), 1);
+  removeListItem(getRooms(context), room);
   return sendResult(context, { id: room.id });
 });

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { createRouteApp, type ProviderContext } from '../../http/context';
 import { sendResult } from '../../http/envelope';
-import { ApiError, requireItem } from '../../http/errors';
+import { ApiError, requireItem, requireResource } from '../../http/errors';
 import { sendPage } from '../../http/pagination';
 import { parseQuery } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
+import { getAccountItems } from '../../state/accountList';
 import { generateUuid } from '../../state/ids';
 import { getTimestamp, isPast } from '../../state/timestamps';
-import { getAccountItems, requireFound } from './accountCollection';
 import {
   isProductionSuccess,
   storedPagesProjects,
@@ -63,7 +63,7 @@ function getProjects(context: ProviderContext): StoredPagesProject[] {
 }
 
 function requireProject(context: ProviderContext): StoredPagesProject {
-  return requireFound(
+  return requireResource(
     getProjects(context).find(({ name }) => name === context.req.param('projectName')),
     PROJECT_NOT_FOUND,
   );

@@ -1,6 +1,6 @@
+import { defineAccountList } from '../../state/accountList';
 import { deriveUuid } from '../../state/ids';
 import { getTimestamp } from '../../state/timestamps';
-import { defineAccountList } from './accountCollection';
 
 export interface StoredPagesDeployment {
   id: string;

@@ -1,7 +1,7 @@
 import { ZONE_IDS } from '../../fixtureIds';
+import { defineAccountList } from '../../state/accountList';
 import { deriveId, deriveUuid } from '../../state/ids';
 import { getTimestamp } from '../../state/timestamps';
-import { defineAccountList } from './accountCollection';
 
 type Annotations = Partial<Record<'workers/message' | 'workers/triggered_by', string>>;
 
@@ -216,12 +216,10 @@ function createStoredWorker(accountId: string, fixture: WorkerFixture): StoredWo
   }
   const [liveDeployment] = stored.deployments;
   if (liveDeployment && rolloutPercentage !== undefined) {
-    liveDeployment.versions = stored.versions
-      .slice(0, 2)
-      .map(({ id }, index) => ({
-        version_id: id,
-        percentage: index === 0 ? rolloutPercentage : 100 - rolloutPercentage,
-      }));
+    liveDeployment.versions = stored.versions.slice(0, 2).map(({ id }, index) => ({
+      version_id: id,
+      percentage: index === 0 ? rolloutPercentage : 100 - rolloutPercentage,
+    }));
   }
   return stored;
 }

@@ -2,12 +2,13 @@ import { z } from 'zod';
 
 import { createRouteApp, type ProviderContext } from '../../http/context';
 import { sendResult } from '../../http/envelope';
-import { ApiError, requireItem } from '../../http/errors';
+import { ApiError, requireItem, requireResource } from '../../http/errors';
 import { getPage, sendPage } from '../../http/pagination';
 import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
+import { getAccountItems } from '../../state/accountList';
+import { removeListItem } from '../../state/removeListItem';
 import { getTimestamp } from '../../state/timestamps';
-import { getAccountItems, removeListItem, requireFound } from './accountCollection';
 import {
   addWorkerDeployment,
   releaseWorkerVersion,
@@ -71,7 +72,7 @@ const requireWrite = requirePermission('Workers Scripts Write');
 function requireWorker(context: ProviderContext): StoredWorker {
   const workerId = context.req.param('workerId');
   const name = context.req.param('scriptName') ?? workerId;
-  return requireFound(
+  return requireResource(
     getAccountItems(context, storedWorkers).find(
       ({ worker }) => worker.name === name || worker.id === workerId,
     ),
@@ -208,7 +209,7 @@ workerScriptRoutes.put(`${SCRIPT_PATH}/secrets`, requireWrite, async context => 
 
 workerScriptRoutes.delete(`${SCRIPT_PATH}/secrets/:secretName`, requireWrite, context => {
   const stored = requireWorker(context);
-  const deletedSecret = requireFound(
+  const deletedSecret = requireResource(
     stored.secrets.find(({ name }) => name === context.req.param('secretName')),
     SECRET_NOT_FOUND,
   );

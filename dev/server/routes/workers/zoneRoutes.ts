@@ -7,8 +7,8 @@ import { parseBody } from '../../http/validation';
 import { requirePermission } from '../../middleware/authorization';
 import { deriveId, generateId } from '../../state/ids';
 import { defineCollection } from '../../state/providerState';
+import { removeListItem } from '../../state/removeListItem';
 import { getZone } from '../../state/zones';
-import { removeListItem } from './accountCollection';
 import { storedWorkers } from './workerFixtures';
 
 const ROUTES_PATH = '/zones/:zoneId/workers/routes';

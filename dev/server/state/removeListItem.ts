@@ -1,0 +1,3 @@
+export function removeListItem<Item>(items: Item[], item: Item): void {
+  items.splice(items.indexOf(item), 1);
+}
