@@ -114,5 +114,9 @@ export function formatOnOff(isOn: boolean | null | undefined): string {
 /** The fallback for an enum value that has no catalog entry: `pending_review` is "Pending review". */
 export function formatUnknownValue(value: string | null | undefined): string {
   const words = (value ?? '').replace(/[_-]+/g, ' ').trim().toLowerCase();
-  return words === '' ? t('unknown') : words.charAt(0).toUpperCase() + words.slice(1);
+  return words === '' ? t('unknown') : capitalizeText(words);
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { getWriteRequests } from '../../../dev/server/writeRequests';
+import { locateNameError } from '../../../src/catalog/shared/forms/fieldErrors';
 import {
   buildSecretDeletion,
   buildSecretWrite,
 } from '../../../src/catalog/workers/secrets/changes';
-import { locateNameError } from '../../../src/catalog/workers/shared/fieldErrors';
 import { executeChange } from '../../../src/store/changes/executeChange';
 import { fill, press } from '../../support/interactions';
 import { createSession } from '../../support/testStore';

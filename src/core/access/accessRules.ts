@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { splitLines } from './pastedValues';
+import { splitNormalizedValues } from './pastedValues';
 
 /** Has one key, the rule's kind: `{ email: { email: 'ops@example.com' } }`. */
 export type AccessRule = Partial<Record<string, Partial<Record<string, unknown>> | null>>;
@@ -35,12 +35,12 @@ export function subtractRules(
 export function toAccessRules(group: RuleGroup): AccessRule[] {
   return [
     ...(group.isEveryone ? [{ everyone: {} }] : []),
-    ...splitLines(group.identities).map(identity =>
+    ...splitNormalizedValues(group.identities).map(identity =>
       identity.startsWith('@')
         ? { email_domain: { domain: identity.slice(1) } }
         : { email: { email: identity } },
     ),
-    ...splitLines(group.ipRanges).map(ip => ({ ip: { ip } })),
+    ...splitNormalizedValues(group.ipRanges).map(ip => ({ ip: { ip } })),
     ...group.countryCodes.map(code => ({ geo: { country_code: code } })),
     ...group.serviceTokenIds.map(id => ({ service_token: { token_id: id } })),
     ...group.otherRules,

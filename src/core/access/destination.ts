@@ -1,11 +1,9 @@
+import { removeHttpScheme } from '../network/hostname';
 import { normalizeHostnamePattern } from '../network/hostnamePattern';
-import { removeInvisibleCharacters } from '../text/invisibleCharacters';
 
 /** Returns `hostname/path` without a scheme, query or fragment, or `null` for invalid input. */
 export function normalizeDestination(input: string): string | null {
-  const text = removeInvisibleCharacters(input)
-    .trim()
-    .replace(/^https?:\/\//i, '');
+  const text = removeHttpScheme(input);
   const [, host = '', path = ''] = /^([^/?#]+)(\/[^?#\s]*)?([?#]\S*)?$/.exec(text) ?? [];
   const hostname = normalizeHostnamePattern(host);
   return hostname?.includes('.') ? hostname + path.replace(/^\/$/, '') : null;

@@ -28,7 +28,8 @@ export function parsePastedValues(
   };
 }
 
-export function splitLines(text: string): string[] {
+/** `text` has one value per line. */
+export function splitNormalizedValues(text: string): string[] {
   return text.split('\n').filter(Boolean);
 }
 

@@ -51,6 +51,14 @@ export class ProviderRequestError extends Error {
   }
 }
 
+/** Returns `resource`, or throws a `notFound` error when it is undefined. */
+export function requireResource<Resource>(resource: Resource | undefined): Resource {
+  if (resource === undefined) {
+    throw new ProviderRequestError({ kind: 'notFound' });
+  }
+  return resource;
+}
+
 export function toProviderError(error: unknown): ProviderError {
   if (error instanceof ProviderRequestError) {
     return error.providerError;

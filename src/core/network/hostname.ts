@@ -27,12 +27,16 @@ export function normalizeHostname(input: string): string | null {
   return hostname.split('.').every(label => LABEL_PATTERN.test(label)) ? hostname : null;
 }
 
+/** Also removes the surrounding whitespace and the invisible characters of a paste. */
+export function removeHttpScheme(input: string): string {
+  return removeInvisibleCharacters(input)
+    .trim()
+    .replace(/^https?:\/\//i, '');
+}
+
 /** Like `normalizeHostname`, but `input` may also be a URL copied from a browser. */
 export function extractHostname(input: string): string | null {
-  const [host = ''] = removeInvisibleCharacters(input)
-    .trim()
-    .replace(/^https?:\/\//i, '')
-    .split(/[/?#]/, 1);
+  const [host = ''] = removeHttpScheme(input).split(/[/?#]/, 1);
   return normalizeHostname(host);
 }
 

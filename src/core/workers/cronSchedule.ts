@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { removeInvisibleCharacters } from '../text/invisibleCharacters';
 
 export const CRON_FREQUENCIES = ['minutes', 'hours', 'days', 'monthly'] as const;
@@ -12,8 +14,6 @@ export const HOUR_INTERVALS = [1, 2, 3, 4, 6, 8, 12];
 
 const WEEKDAY_NAMES = 'SUN MON TUE WED THU FRI SAT'.split(' ');
 const MONTH_NAMES = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 /** A schedule in UTC. Each frequency reads only some of the fields. */
 interface CronSchedule {
@@ -164,7 +164,7 @@ export function parseCron(cron: string): CronSchedule | null {
 
 /** Returns the minutes after midnight at which `schedule` runs on the UTC day of `date`. */
 function getRunMinutes(schedule: CronSchedule, date: Date): number[] {
-  const lastMinute = DAY_MS / MINUTE_MS - 1;
+  const lastMinute = millisecondsInDay / millisecondsInMinute - 1;
   const minuteOfDay = schedule.hour * 60 + schedule.minute;
   switch (schedule.frequency) {
     case 'minutes':
@@ -186,9 +186,9 @@ export function getNextRunTimes(
 ): number[] {
   const runTimes: number[] = [];
   for (let dayIndex = 0; dayIndex <= 366 && runTimes.length < runCount; dayIndex += 1) {
-    const midnight = (Math.floor(currentTime / DAY_MS) + dayIndex) * DAY_MS;
+    const midnight = (Math.floor(currentTime / millisecondsInDay) + dayIndex) * millisecondsInDay;
     const dayRunTimes = getRunMinutes(schedule, new Date(midnight)).map(
-      minute => midnight + minute * MINUTE_MS,
+      minute => midnight + minute * millisecondsInMinute,
     );
     runTimes.push(...dayRunTimes.filter(runTime => runTime > currentTime));
   }

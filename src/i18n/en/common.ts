@@ -26,6 +26,8 @@ export const common = {
   off: 'Off',
   on: 'On',
   optional: 'Optional',
+  hour: 'Hour',
+  minute: 'Minute',
   paste: 'Paste',
   remove: 'Remove',
   retry: 'Retry',

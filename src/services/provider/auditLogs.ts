@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { encodePath, listAllByCursor, type ListOptions, type ProviderClient } from './client';
 
 export interface AuditEvent {
@@ -14,8 +16,6 @@ export interface AuditEvent {
   zone?: { id?: string; name?: string } | null;
   raw?: { cf_ray_id?: string; user_agent?: string } | null;
 }
-
-const DAY_MS = 86_400_000;
 
 // `resource` holds the request and response bodies and `raw` the URI, which can contain secrets.
 function omitRequestData({ resource, raw, ...event }: AuditEvent): AuditEvent {
@@ -39,7 +39,7 @@ export async function listAuditEvents(
     encodePath`/accounts/${accountId}/logs/audit`,
     {
       query: {
-        since: new Date(endTime - dayCount * DAY_MS).toISOString(),
+        since: new Date(endTime - dayCount * millisecondsInDay).toISOString(),
         before: new Date(endTime).toISOString(),
         direction: 'desc',
         limit: 1000,
@@ -53,7 +53,7 @@ export async function listAuditEvents(
 /** The API requires both bounds, so the path asks for one event of the previous day. */
 export function getAuditProbePath(accountId: string): string {
   const formatDay = (time: number): string => new Date(time).toISOString().slice(0, 10);
-  const since = formatDay(Date.now() - DAY_MS);
+  const since = formatDay(Date.now() - millisecondsInDay);
   const before = formatDay(Date.now());
   return encodePath`/accounts/${accountId}/logs/audit?since=${since}&before=${before}&limit=1`;
 }

@@ -1,6 +1,6 @@
 import { encodePath, listAllPages, type ListOptions, type ProviderClient } from './client';
 
-export interface EmailAction {
+interface EmailAction {
   type: string;
   value?: string[] | null;
 }

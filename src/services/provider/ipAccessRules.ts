@@ -1,4 +1,4 @@
-import { ProviderRequestError } from '../../core/errors/providerError';
+import { requireResource } from '../../core/errors/providerError';
 import { encodePath, listAllPages, type ListOptions, type ProviderClient } from './client';
 
 export interface IpAccessRuleInput {
@@ -33,11 +33,7 @@ export async function getIpAccessRule(
   zoneId: string,
   ruleId: string,
 ): Promise<IpAccessRule> {
-  const rule = (await listIpAccessRules(client, zoneId)).find(({ id }) => id === ruleId);
-  if (rule === undefined) {
-    throw new ProviderRequestError({ kind: 'notFound' });
-  }
-  return rule;
+  return requireResource((await listIpAccessRules(client, zoneId)).find(({ id }) => id === ruleId));
 }
 
 export function createIpAccessRule(

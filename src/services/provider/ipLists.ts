@@ -1,7 +1,8 @@
-import { ProviderRequestError, toProviderError } from '../../core/errors/providerError';
+import { ProviderRequestError } from '../../core/errors/providerError';
 import type { IpListEntry } from '../../core/ipList/parseIpList';
 import type { Clock } from '../appServices';
 import { encodePath, listAllByCursor, type ListOptions, type ProviderClient } from './client';
+import { pollOperation } from './pollOperation';
 
 export interface IpList {
   id: string;
@@ -125,22 +126,16 @@ export async function waitForBulkOperation(
   const path = getListsPath(accountId) + encodePath`/bulk_operations/${operation.operation_id}`;
   onStatusChange?.('pending');
   try {
-    for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
-      const { status, error } = await client
-        .get<{ status: string; error?: string }>(path)
-        .catch((pollError: unknown) => {
-          throw new ProviderRequestError({ ...toProviderError(pollError), isOutcomeUnknown: true });
-        });
-      if (status === 'completed') {
-        return;
-      }
-      if (status === 'failed') {
-        throw new ProviderRequestError({ kind: 'rejected', message: error });
-      }
-      onStatusChange?.(status === 'pending' ? status : 'running');
-      await clock.sleep(POLLING_INTERVAL_MS);
+    const result = await pollOperation(clock, {
+      intervalMs: POLLING_INTERVAL_MS,
+      maxPollCount: MAX_POLL_COUNT,
+      fetchState: () => client.get<{ status: string; error?: string }>(path),
+      isFinal: ({ status }) => status === 'completed' || status === 'failed',
+      onProgress: ({ status }) => onStatusChange?.(status === 'pending' ? status : 'running'),
+    });
+    if (result.status === 'failed') {
+      throw new ProviderRequestError({ kind: 'rejected', message: result.error });
     }
-    throw new ProviderRequestError({ kind: 'timeout', isOutcomeUnknown: true });
   } finally {
     onStatusChange?.(null);
   }

@@ -1,4 +1,8 @@
-import { catchErrorKinds, ProviderRequestError } from '../../core/errors/providerError';
+import {
+  catchErrorKinds,
+  ProviderRequestError,
+  requireResource,
+} from '../../core/errors/providerError';
 import { parseJsonMembers } from '../../core/kv/jsonMembers';
 import { decodeKvValue, type KvValue } from '../../core/kv/kvValue';
 import { decodeUtf8 } from '../../core/text/utf8';
@@ -69,11 +73,7 @@ async function getKvKey(client: ProviderClient, target: KvKeyTarget): Promise<Kv
     prefix: target.keyName,
     pageSize: MIN_PAGE_SIZE,
   });
-  const key = items.find(({ name }) => name === target.keyName);
-  if (key === undefined) {
-    throw new ProviderRequestError({ kind: 'notFound' });
-  }
-  return key;
+  return requireResource(items.find(({ name }) => name === target.keyName));
 }
 
 async function getKvValue(client: ProviderClient, target: KvKeyTarget): Promise<KvValue> {

@@ -1,6 +1,6 @@
-import { ProviderRequestError, toProviderError } from '../../core/errors/providerError';
 import type { Clock } from '../appServices';
 import { encodePath, listAllByCursor, type ListOptions, type ProviderClient } from './client';
+import { pollOperation } from './pollOperation';
 
 export interface DomainRegistration {
   domain_name: string;
@@ -55,18 +55,16 @@ export async function setAutoRenew(
   }: { accountId: string; domainName: string; isEnabled: boolean },
 ): Promise<RegistrationWorkflow> {
   const path = getRegistrationPath(accountId, domainName);
-  let workflow = await client.patch<RegistrationWorkflow>(path, { auto_renew: isEnabled });
-  for (let pollCount = 0; !FINAL_STATES.includes(workflow.state); pollCount += 1) {
-    if (pollCount === MAX_POLL_COUNT) {
-      throw new ProviderRequestError({ kind: 'timeout', isOutcomeUnknown: true });
-    }
-    await clock.sleep(POLLING_INTERVAL_MS);
-    try {
-      workflow = await client.get(`${path}/update-status`);
-    } catch (error) {
-      // The provider has accepted the update, so a failed poll does not mean a failed update.
-      throw new ProviderRequestError({ ...toProviderError(error), isOutcomeUnknown: true });
-    }
+  const isFinal = ({ state }: RegistrationWorkflow): boolean => FINAL_STATES.includes(state);
+  const workflow = await client.patch<RegistrationWorkflow>(path, { auto_renew: isEnabled });
+  if (isFinal(workflow)) {
+    return workflow;
   }
-  return workflow;
+  await clock.sleep(POLLING_INTERVAL_MS);
+  return pollOperation(clock, {
+    intervalMs: POLLING_INTERVAL_MS,
+    maxPollCount: MAX_POLL_COUNT,
+    fetchState: () => client.get<RegistrationWorkflow>(`${path}/update-status`),
+    isFinal,
+  });
 }

@@ -8,7 +8,7 @@ import {
   type TrafficTotals,
   type TrafficWindow,
 } from '../../core/analytics/traffic';
-import { ProviderRequestError } from '../../core/errors/providerError';
+import { requireResource } from '../../core/errors/providerError';
 import type { ProviderClient } from './client';
 
 interface TrafficGroup {
@@ -90,10 +90,7 @@ export async function getTraffic(
     trafficWindow.bucketMs === HOUR_MS ? HOURLY_TRAFFIC_QUERY : DAILY_TRAFFIC_QUERY,
     { zoneTag: zoneId, ...getTimeVariables(trafficWindow) },
   );
-  const zone = viewer.zones?.[0];
-  if (zone === undefined) {
-    throw new ProviderRequestError({ kind: 'notFound' });
-  }
+  const zone = requireResource(viewer.zones?.[0]);
   const groups = zone.httpRequests1hGroups ?? zone.httpRequests1dGroups ?? [];
   const points = fillMissingBuckets(groups.map(toTrafficPoint), trafficWindow);
   const countries = groups

@@ -4,7 +4,7 @@ import { FormTextField, GuidedForm, type FormStep } from '../../../containers';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { getTranslator } from '../../../i18n';
 import type { IpList } from '../../../services/provider/ipLists';
-import { defineFormPage } from '../../shared';
+import { defineFormPage, locateErrorByPointer } from '../../shared';
 import { buildCreateChange, buildUpdateChange } from './changes';
 import { editListFormSchema, newListFormSchema, type ListFormValues } from './formValues';
 
@@ -56,7 +56,7 @@ function IpListForm({ scope, list }: { scope: AccountScope; list?: IpList }): Re
       createChanges={(values, mergeRemoteValues) => [
         list ? buildUpdateChange(scope, list, mergeRemoteValues) : buildCreateChange(scope, values),
       ]}
-      locateError={({ pointer }) => (pointer === '/name' ? { fieldName: 'name' } : undefined)}
+      locateError={error => locateErrorByPointer(error, { '/name': 'name' })}
       submitLabel={t('form.submit')}
       successMessage={t('form.saved')}
     />

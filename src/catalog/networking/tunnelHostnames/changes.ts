@@ -1,6 +1,6 @@
 import type { FormChange, MergeRemoteValues } from '../../../containers';
 import { diffFieldValues } from '../../../core/change/fieldChanges';
-import { hasErrorKind, ProviderRequestError } from '../../../core/errors/providerError';
+import { hasErrorKind, requireResource } from '../../../core/errors/providerError';
 import { formatHostname } from '../../../core/network/hostname';
 import type { AccountScope, ZoneScope } from '../../../core/scope/providerScope';
 import {
@@ -30,11 +30,7 @@ function requireRule(
   version: number | undefined,
   entry: IngressEntry,
 ): IngressRule {
-  const rule = findIngressRule(rules, version, entry);
-  if (rule === undefined) {
-    throw new ProviderRequestError({ kind: 'notFound' });
-  }
-  return rule;
+  return requireResource(findIngressRule(rules, version, entry));
 }
 
 export function buildAddChange(

@@ -5,6 +5,7 @@ import { hasSameMatcher, type IngressRule } from '../../../core/tunnel/ingress';
 import { buildService, SERVICE_PROTOCOLS, splitService } from '../../../core/tunnel/originService';
 import { resolvePublicHostname } from '../../../core/tunnel/publicHostname';
 import { getTranslator } from '../../../i18n';
+import { addFieldIssue } from '../../shared';
 
 const t = getTranslator('tunnelHostnames');
 
@@ -65,17 +66,16 @@ export function createHostnameFormSchema({
   isEdit,
 }: ValidationContext): typeof fieldsSchema {
   return fieldsSchema.superRefine((values, context) => {
-    const addIssue = (fieldName: keyof HostnameFormValues, message: string): void =>
-      context.addIssue({ code: 'custom', path: [fieldName], message });
     const rule = buildRule(values);
     if (!isEdit && rule.hostname === '') {
-      addIssue('subdomain', t('form.invalidHostname'));
+      addFieldIssue(context, ['subdomain'], t('form.invalidHostname'));
     } else if (otherRules.some(otherRule => hasSameMatcher(otherRule, rule))) {
-      addIssue(isEdit ? 'path' : 'subdomain', t('form.duplicate'));
+      addFieldIssue(context, [isEdit ? 'path' : 'subdomain'], t('form.duplicate'));
     }
     if (rule.service === '') {
-      addIssue(
-        'address',
+      addFieldIssue(
+        context,
+        ['address'],
         t(values.protocol === 'other' ? 'form.invalidOtherAddress' : 'form.invalidAddress'),
       );
     }

@@ -13,7 +13,7 @@ import { useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import type { TunnelRoute, VirtualNetwork } from '../../../services/provider/privateNetworks';
 import type { Tunnel } from '../../../services/provider/tunnels';
-import { defineFormPage, getPickerHint } from '../../shared';
+import { defineFormPage, findOptionLabel, getPickerHint } from '../../shared';
 import { toTunnelOption } from '../tunnels/presentation';
 import { tunnelsQuery } from '../tunnels/queries';
 import { virtualNetworksQuery } from '../virtualNetworks/queries';
@@ -72,17 +72,14 @@ function getNetworkOptions(
   }));
 }
 
-function findLabel(options: readonly Option[], value: string): string | undefined {
-  return options.find(option => option.value === value)?.label;
-}
-
 function RouteForm({ scope, route }: { scope: AccountScope; route?: TunnelRoute }): ReactElement {
   const tunnels = useProviderQuery(tunnelsQuery, scope);
   const networks = useProviderQuery(virtualNetworksQuery, scope);
   const tunnelOptions = getTunnelOptions(tunnels.data ?? [], route);
   const networkOptions = getNetworkOptions(networks.data ?? [], route);
   const TunnelField = tunnelOptions.length > MAX_TUNNEL_CARD_COUNT ? FormSelect : FormOptionCards;
-  const getTunnelName = (id: string): string => findLabel(tunnelOptions, id) ?? t('unknownTunnel');
+  const getTunnelName = (id: string): string =>
+    findOptionLabel(tunnelOptions, id) ?? t('unknownTunnel');
 
   const tunnelStep: FormStep<RouteFormValues> = {
     question: t('form.tunnelQuestion'),
@@ -123,7 +120,7 @@ function RouteForm({ scope, route }: { scope: AccountScope; route?: TunnelRoute 
         { label: t('fields.tunnel'), value: getTunnelName(values.tunnelId) },
         {
           label: t('fields.virtualNetwork'),
-          value: findLabel(networkOptions, values.virtualNetworkId) ?? '',
+          value: findOptionLabel(networkOptions, values.virtualNetworkId) ?? '',
         },
         { label: t('fields.comment'), value: values.comment },
       ]}

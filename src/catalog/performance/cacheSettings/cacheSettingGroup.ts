@@ -1,3 +1,4 @@
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import Timer from 'lucide-react-native/icons/timer';
 
 import { getTranslator } from '../../../i18n';
@@ -12,12 +13,10 @@ const t = getTranslator('cacheSettings');
 const sections = t('sections', { returnObjects: true });
 const settings = t('settings', { returnObjects: true });
 
-const HOUR_SECONDS = 3600;
-const DAY_SECONDS = 24 * HOUR_SECONDS;
-const LONG_TTL_SECONDS = 8 * DAY_SECONDS;
+const LONG_TTL_SECONDS = 8 * secondsInDay;
 const OFFERED_TTLS = [
-  ...[0.5, 1, 4, 12].map(hourCount => hourCount * HOUR_SECONDS),
-  ...[1, 8, 31, 365].map(dayCount => dayCount * DAY_SECONDS),
+  ...[0.5, 1, 4, 12].map(hourCount => hourCount * secondsInHour),
+  ...[1, 8, 31, 365].map(dayCount => dayCount * secondsInDay),
 ];
 
 const browserCacheTtl: SettingDefinition = {

@@ -12,9 +12,13 @@ import {
   useScreenTitle,
 } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
-import { definePage, ResourceDetail, useOpenPage } from '../../shared';
-import { ConfirmationRow } from '../../shared/ConfirmationRow';
-import { DeleteResourceRow } from '../../shared/DeleteResourceRow';
+import {
+  ConfirmationRow,
+  definePage,
+  DeleteResourceRow,
+  ResourceDetail,
+  useOpenPage,
+} from '../../shared';
 import { buildDeleteConfirmation, buildSuspensionConfirmation } from './changes';
 import { toFormValues } from './formValues';
 import { healthCheckFormPage } from './HealthCheckForm';

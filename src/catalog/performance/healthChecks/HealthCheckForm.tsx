@@ -13,8 +13,12 @@ import { hasMinimumPlan } from '../../../core/zone/zone';
 import { useZone } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
-import { defineFormPage } from '../../shared';
-import { AddressAndNameFields } from '../../shared/AddressAndNameFields';
+import {
+  AddressAndNameFields,
+  createNumberOptions,
+  defineFormPage,
+  locateErrorByPointer,
+} from '../../shared';
 import { buildCreateChange, buildUpdateChange } from './changes';
 import {
   checkFormSchema,
@@ -90,10 +94,6 @@ const protocolStep: FormStep<CheckFormValues> = {
   ),
 };
 
-function includeValue(values: number[], currentValue: number): number[] {
-  return [...new Set([...values, currentValue])].sort((left, right) => left - right);
-}
-
 function createScheduleStep(
   intervals: number[],
   initialValues: CheckFormValues,
@@ -107,20 +107,18 @@ function createScheduleStep(
           control={control}
           name="interval"
           label={t('fields.interval')}
-          options={includeValue(intervals, initialValues.interval).map(value => ({
-            value,
-            label: formatDuration(value),
-          }))}
+          options={createNumberOptions(intervals, initialValues.interval, value =>
+            formatDuration(value),
+          )}
         />
         <FormChips
           control={control}
           name="failureCount"
           label={t('fields.failureCount')}
           hint={t('form.failureCountHint')}
-          options={includeValue(FAILURE_COUNTS, initialValues.failureCount).map(count => ({
-            value: count,
-            label: t('failureCount', { count }),
-          }))}
+          options={createNumberOptions(FAILURE_COUNTS, initialValues.failureCount, count =>
+            t('failureCount', { count }),
+          )}
         />
         <FormMultiSelect
           control={control}
@@ -168,10 +166,7 @@ function HealthCheckForm({
           ? buildUpdateChange(scope, { id: checkId, name: initialValues.name }, mergeRemoteValues)
           : buildCreateChange(scope, values),
       ]}
-      locateError={({ pointer = '' }) => {
-        const fieldName = FIELD_NAMES_BY_POINTER[pointer];
-        return fieldName && { fieldName };
-      }}
+      locateError={error => locateErrorByPointer(error, FIELD_NAMES_BY_POINTER)}
       submitLabel={t('form.submit')}
       successMessage={t('form.saved')}
     />

@@ -5,12 +5,12 @@ import {
   createNormalizedTextSchema,
   createOptionalTextSchema,
 } from '../../../containers';
-import { extractHostname } from '../../../core/network/hostname';
+import { extractHostname, removeHttpScheme } from '../../../core/network/hostname';
 import { parseIpAddress } from '../../../core/network/ipAddress';
 import { removeInvisibleCharacters } from '../../../core/text/invisibleCharacters';
 import { getTranslator } from '../../../i18n';
 import type { HealthCheckInput } from '../../../services/provider/healthChecks';
-import { createIdentifierNameSchema } from '../../shared/identifierName';
+import { createIdentifierNameSchema } from '../../shared';
 
 const t = getTranslator('healthChecks');
 
@@ -21,10 +21,7 @@ export function getDefaultPort(type: string): string {
 }
 
 function normalizeAddress(text: string): string | null {
-  const [host = ''] = text
-    .trim()
-    .replace(/^https?:\/\//i, '')
-    .split('/', 1);
+  const [host = ''] = removeHttpScheme(text).split('/', 1);
   return parseIpAddress(host)?.address ?? extractHostname(text);
 }
 

@@ -1,46 +1,39 @@
-import type { Status } from '../../../components';
 import type { FieldValue } from '../../../core/change/fieldChanges';
 import { getTranslator } from '../../../i18n';
 import { formatDuration, formatList, formatUnknownValue } from '../../../i18n/format';
 import type { HealthCheck } from '../../../services/provider/healthChecks';
+import { defineStatuses, findOptionLabel, type StatusDescription } from '../../shared';
 import { getDefaultPort, type CheckFormValues } from './formValues';
 
 const t = getTranslator('healthChecks');
 const tCommon = getTranslator('common');
 
-const STATUSES = [
-  { name: 'healthy', tone: 'success' },
-  { name: 'unhealthy', tone: 'danger' },
-  { name: 'suspended', tone: 'neutral' },
-  { name: 'unknown', tone: 'accent' },
-] as const;
+const describeStatusValue = defineStatuses(
+  { healthy: 'success', unhealthy: 'danger', suspended: 'neutral', unknown: 'accent' },
+  (key, part) => t(`statuses.${key}.${part}`),
+);
 
 export const REGION_OPTIONS = Object.entries(t('regions', { returnObjects: true })).map(
   ([value, label]) => ({ value, label }),
 );
 
-export function describeStatus(check: HealthCheck): Status & { explanation?: string } {
+export function describeStatus(check: HealthCheck): StatusDescription {
   // `suspended` decides, because `status` can lag behind a pause or a resume.
   const reportedName = check.status === 'suspended' ? 'unknown' : (check.status ?? 'unknown');
-  const status = STATUSES.find(
-    ({ name }) => name === (check.suspended ? 'suspended' : reportedName),
-  );
-  if (status === undefined) {
-    return { label: formatUnknownValue(check.status), tone: 'neutral' };
-  }
-  const advice = t(`statuses.${status.name}.explanation`);
-  const reason = status.name === 'unhealthy' && check.failure_reason?.replace(/\.$/, '');
-  return {
-    label: t(`statuses.${status.name}.label`),
-    tone: status.tone,
-    explanation: reason ? t('failure', { reason, advice }) : advice,
-  };
+  const name = check.suspended ? 'suspended' : reportedName;
+  const status = describeStatusValue(name);
+  const reason = name === 'unhealthy' && check.failure_reason?.replace(/\.$/, '');
+  return reason
+    ? {
+        ...status,
+        explanation: t('failure', { reason, advice: t('statuses.unhealthy.explanation') }),
+      }
+    : status;
 }
 
 function formatRegions(regions: string[]): string {
   const labels = regions.map(
-    region =>
-      REGION_OPTIONS.find(({ value }) => value === region)?.label ?? formatUnknownValue(region),
+    region => findOptionLabel(REGION_OPTIONS, region) ?? formatUnknownValue(region),
   );
   return formatList(labels) || t('automaticRegion');
 }

@@ -18,7 +18,7 @@ import {
   type TestRegion,
   type TestTarget,
 } from '../../../services/provider/speedTests';
-import { defineFormPage } from '../../shared';
+import { defineFormPage, locateErrorByPointer } from '../../shared';
 import { buildRunChange } from './changes';
 import { formatRegion } from './presentation';
 import { testAvailabilityQuery } from './queries';
@@ -94,7 +94,7 @@ function SpeedTestForm({ scope }: { scope: ZoneScope }): ReactElement {
         emphasis: [url, getRegionLabel(region)],
       })}
       createChanges={target => [buildRunChange(scope, target)]}
-      locateError={({ pointer }) => (pointer === '/region' ? { fieldName: 'region' } : undefined)}
+      locateError={error => locateErrorByPointer(error, { '/region': 'region' })}
       submitLabel={t('run.action')}
       successMessage={t('run.done')}
     />

@@ -9,6 +9,7 @@ import { isUnconditional, listAlternatives, type Outline } from '../../../core/e
 import { isTextField, type FieldId, type Predicate } from '../../../core/expression/predicate';
 import { getTranslator } from '../../../i18n';
 import { formatCountry } from '../../../i18n/countries';
+import { capitalizeText } from '../../../i18n/format';
 
 const t = getTranslator('ruleConditions');
 
@@ -89,10 +90,6 @@ export function formatCondition(outline: Outline, prefix: string = t('when')): S
   return isUnconditional(outline)
     ? [createPlainPart(t('everyRequest'))]
     : [createPlainPart(`${prefix} `), ...formatClause(outline)];
-}
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function describeTerm(term: Outline): FieldValue {

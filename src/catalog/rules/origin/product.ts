@@ -3,8 +3,7 @@ import Split from 'lucide-react-native/icons/split';
 
 import type { RuleDefinition } from '../../../core/rules/rule';
 import { getTranslator } from '../../../i18n';
-import { formatList } from '../../../i18n/format';
-import { capitalizeText } from '../conditions/sentences';
+import { capitalizeText, formatList } from '../../../i18n/format';
 import { describeUnknownAction } from '../shared/presentation';
 import type { ActionDescription } from '../shared/ruleProduct';
 import { defineRulesetProduct } from '../shared/rulesetProduct';

@@ -16,6 +16,7 @@ import type { RuleDefinition } from '../../../core/rules/rule';
 import { hasMinimumPlan, type ZonePlan } from '../../../core/zone/zone';
 import { getTranslator } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
+import { createNumberOptions } from '../../shared';
 import type { FieldPlans } from '../conditions/rowOptions';
 import { getMitigationOptions } from '../shared/mitigations';
 import type { RuleTemplate } from '../shared/ruleProduct';
@@ -107,12 +108,9 @@ function writeAction(
 }
 
 function getDurationOptions(durations: number[], initialSeconds: number): Option<number>[] {
-  return [...new Set([...durations, initialSeconds])]
-    .sort((left, right) => left - right)
-    .map(value => ({
-      value,
-      label: value === 0 ? t('rateLimit.whileOverLimit') : formatDuration(value),
-    }));
+  return createNumberOptions(durations, initialSeconds, seconds =>
+    seconds === 0 ? t('rateLimit.whileOverLimit') : formatDuration(seconds),
+  );
 }
 
 function createActionSteps(zone: RuleZone, initialValues: Values): FormStep<Values>[] {

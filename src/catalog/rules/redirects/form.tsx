@@ -18,8 +18,9 @@ import {
   type RedirectTarget,
 } from '../../../core/rules/redirectTarget';
 import { getTranslator } from '../../../i18n';
+import { addFieldIssue } from '../../shared';
 import type { RuleTemplate } from '../shared/ruleProduct';
-import { addFieldIssue, defineRulesetForm, rulesetFormSchema } from '../shared/rulesetForm';
+import { defineRulesetForm, rulesetFormSchema } from '../shared/rulesetForm';
 import type { RuleZone } from '../shared/ruleZone';
 import { DEFAULT_STATUS_CODE, describeStatusCode, STATUS_CODES } from './presentation';
 

@@ -3,7 +3,7 @@ import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import type { Option } from '../../../components';
 import type { RedirectTarget } from '../../../core/rules/redirectTarget';
 import { getTranslator } from '../../../i18n';
-import { capitalizeText } from '../conditions/sentences';
+import { capitalizeText } from '../../../i18n/format';
 import { formatValueSource } from '../shared/presentation';
 import type { ActionDescription } from '../shared/ruleProduct';
 

@@ -1,14 +1,18 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Power from 'lucide-react-native/icons/power';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
 import { PickerSheet, type Option } from '../../../components';
-import { ChangeRow, ChangeSection, useConfirmChange } from '../../../containers';
+import {
+  ChangeRow,
+  ChangeSection,
+  useConfirmChange,
+  type ChangeConfirmation,
+} from '../../../containers';
 import { isRuleEnabled, type BaseDefinition, type StoredRule } from '../../../core/rules/rule';
-import { useAppNavigation } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
+import { ConfirmationRow, DeleteResourceRow } from '../../shared';
 import { buildDeleteChange, buildMoveChange, buildToggleChange, type RuleTarget } from './changes';
 import { describeRuleEffect, formatRuleName } from './presentation';
 import { useRuleZone } from './ruleZone';
@@ -30,7 +34,6 @@ export function RuleActions<Definition extends BaseDefinition>({
   ...target
 }: RuleActionsProps<Definition>): ReactElement {
   const { product, scope } = target;
-  const navigation = useAppNavigation();
   const confirmChange = useConfirmChange();
   const zone = useRuleZone(scope);
   const [isChoosingPosition, setIsChoosingPosition] = useState(false);
@@ -42,10 +45,10 @@ export function RuleActions<Definition extends BaseDefinition>({
   const toggle = isRuleEnabled(rule) ? 'turnOff' : 'turnOn';
   const rowTarget = { scope, permission: product.editPermission };
 
-  function confirmToggle(): void {
+  function buildToggleConfirmation(): ChangeConfirmation {
     const { sentence, emphasis } = describeRuleEffect(description);
     const warnings = toggle === 'turnOn' ? product.getWarnings?.(rule, zone) : undefined;
-    confirmChange({
+    return {
       title: t(`${toggle}.title`, { name }),
       message: t(`${toggle}.message`, { zoneName, effect: sentence }),
       emphasis: [zoneName, ...emphasis],
@@ -54,7 +57,7 @@ export function RuleActions<Definition extends BaseDefinition>({
       icon: Power,
       change: buildToggleChange(target, rule),
       successMessage: t(`${toggle}.done`),
-    });
+    };
   }
 
   function confirmMove(index: number): void {
@@ -75,21 +78,6 @@ export function RuleActions<Definition extends BaseDefinition>({
     });
   }
 
-  function confirmDeletion(): void {
-    confirmChange({
-      title: t('remove.title', { name }),
-      message: t('remove.message', { zoneName }),
-      emphasis: [zoneName],
-      warning: description.isSensitive ? t('remove.noUndo') : undefined,
-      confirmLabel: t('remove.action'),
-      icon: Trash2,
-      isDestructive: true,
-      change: buildDeleteChange(target, rule),
-      successMessage: t('remove.done'),
-      onSuccess: () => navigation.goBack(),
-    });
-  }
-
   function toPositionOption(otherRule: StoredRule<Definition>, index: number): Option<number> {
     const side = index < ruleIndex ? 'before' : 'after';
     return {
@@ -104,12 +92,7 @@ export function RuleActions<Definition extends BaseDefinition>({
   return (
     <>
       <ChangeSection>
-        <ChangeRow
-          {...rowTarget}
-          icon={Power}
-          title={t(`${toggle}.action`)}
-          onPress={confirmToggle}
-        />
+        <ConfirmationRow confirmation={buildToggleConfirmation()} />
         {rules.length > 1 && (
           <ChangeRow
             {...rowTarget}
@@ -119,12 +102,14 @@ export function RuleActions<Definition extends BaseDefinition>({
           />
         )}
         <ChangeRow {...rowTarget} icon={CopyPlus} title={t('duplicate')} onPress={onDuplicate} />
-        <ChangeRow
-          {...rowTarget}
-          icon={Trash2}
-          title={t('remove.action')}
-          isDestructive
-          onPress={confirmDeletion}
+        <DeleteResourceRow
+          title={t('remove.title', { name })}
+          message={t('remove.message', { zoneName })}
+          emphasis={[zoneName]}
+          warning={description.isSensitive ? t('remove.noUndo') : undefined}
+          confirmLabel={t('remove.action')}
+          change={buildDeleteChange(target, rule)}
+          successMessage={t('remove.done')}
         />
       </ChangeSection>
       <PickerSheet

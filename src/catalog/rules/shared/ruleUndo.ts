@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { ProviderRequestError } from '../../../core/errors/providerError';
+import { ProviderRequestError, requireResource } from '../../../core/errors/providerError';
 import type { BaseDefinition, StoredRule } from '../../../core/rules/rule';
 import type { RuleEditor } from '../../../services/provider/ruleEditor';
 import { assertUnchanged, defineUndoHandler } from '../../../store/changes/undoHandler';
@@ -16,11 +16,7 @@ export function requireRule<Definition>(
   { rules }: RuleEditor<Definition>,
   ruleId: string,
 ): StoredRule<Definition> {
-  const rule = rules.find(({ id }) => id === ruleId);
-  if (rule === undefined) {
-    throw new ProviderRequestError({ kind: 'notFound' });
-  }
-  return rule;
+  return requireResource(rules.find(({ id }) => id === ruleId));
 }
 
 export function getRuleIds(rules: readonly { id: string }[]): string[] {

@@ -13,6 +13,7 @@ import { MAX_EXPRESSION_LENGTH } from '../../../core/expression/expressionNode';
 import { isRuleEnabled, type RuleDefinition } from '../../../core/rules/rule';
 import { getTranslator } from '../../../i18n';
 import { formatNumber } from '../../../i18n/format';
+import { addFieldIssue } from '../../shared';
 import { ConditionEditor } from '../conditions/ConditionEditor';
 import type { FieldPlans } from '../conditions/rowOptions';
 import type { RuleFormDefinition, RuleTemplate } from './ruleProduct';
@@ -62,14 +63,6 @@ interface RulesetFormOptions<Values extends RulesetFormValues> {
   fieldPlans?: FieldPlans;
   errorFields?: Partial<Record<string, FieldPath<Values>>>;
   templates?: RuleTemplate<Values>[];
-}
-
-export function addFieldIssue(
-  context: z.RefinementCtx,
-  path: (string | number)[],
-  message: string,
-): void {
-  context.addIssue({ code: 'custom', path, message });
 }
 
 /** Adds `fields` to the end of the last step. */

@@ -6,8 +6,9 @@ import { HEADER_NAME_PATTERN } from '../../../core/expression/conditionRow';
 import type { ActionParameters, RuleDefinition } from '../../../core/rules/rule';
 import { removeInvisibleCharacters } from '../../../core/text/invisibleCharacters';
 import { getTranslator } from '../../../i18n';
+import { addFieldIssue } from '../../shared';
 import type { RuleFormDefinition, RuleTemplate } from '../shared/ruleProduct';
-import { addFieldIssue, defineRulesetForm, rulesetFormSchema } from '../shared/rulesetForm';
+import { defineRulesetForm, rulesetFormSchema } from '../shared/rulesetForm';
 import {
   createHeaderRow,
   HeaderFields,

@@ -4,8 +4,7 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 
 import type { RuleDefinition, ValueSource } from '../../../core/rules/rule';
 import { getTranslator } from '../../../i18n';
-import { formatList, joinDetails } from '../../../i18n/format';
-import { capitalizeText } from '../conditions/sentences';
+import { capitalizeText, formatList, joinDetails } from '../../../i18n/format';
 import { describeUnknownAction, formatValueSource } from '../shared/presentation';
 import type { ActionDescription, RuleProduct } from '../shared/ruleProduct';
 import { defineRulesetProduct } from '../shared/rulesetProduct';

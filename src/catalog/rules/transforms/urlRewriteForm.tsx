@@ -5,7 +5,8 @@ import { FormChips, FormTextField, type FormStep } from '../../../containers';
 import { encodeRequestPath } from '../../../core/expression/conditionRow';
 import type { ValueSource } from '../../../core/rules/rule';
 import { getTranslator } from '../../../i18n';
-import { addFieldIssue, defineRulesetForm, rulesetFormSchema } from '../shared/rulesetForm';
+import { addFieldIssue } from '../../shared';
+import { defineRulesetForm, rulesetFormSchema } from '../shared/rulesetForm';
 import { URL_PARTS } from './products';
 
 const t = getTranslator('ruleActions');

@@ -1,11 +1,9 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { Banner, ResourceHeading, RowGroup, Section, ValueRow } from '../../../components';
-import { ChangeRow, ChangeSection, useConfirmChange } from '../../../containers';
+import { ChangeSection } from '../../../containers';
 import type { ZoneScope } from '../../../core/scope/providerScope';
 import {
-  useAppNavigation,
   useCopyToClipboard,
   useProviderQuery,
   useScopeNames,
@@ -14,7 +12,7 @@ import {
 import { getTranslator } from '../../../i18n';
 import { formatDate, formatRelativeTime } from '../../../i18n/format';
 import type { IpAccessRule } from '../../../services/provider/ipAccessRules';
-import { definePage, ResourceDetail, useOpenPage } from '../../shared';
+import { definePage, DeleteResourceRow, ResourceDetail, useOpenPage } from '../../shared';
 import { buildDeleteChange } from './changes';
 import { ipAccessRuleFormPage } from './IpAccessRuleForm';
 import { describeMode, formatEffect, formatTarget, formatVisitor } from './presentation';
@@ -28,27 +26,10 @@ function isInherited(rule: IpAccessRule): boolean {
 }
 
 function IpAccessRuleDetail({ scope, ruleId }: { scope: ZoneScope; ruleId: string }): ReactElement {
-  const navigation = useAppNavigation();
   const openPage = useOpenPage();
-  const confirmChange = useConfirmChange();
   const copyToClipboard = useCopyToClipboard();
   const { zoneName } = useScopeNames(scope);
   useScreenTitle(t('detailTitle'));
-
-  function confirmDeletion(rule: IpAccessRule): void {
-    const visitor = formatVisitor(rule);
-    confirmChange({
-      title: t('remove.title', { visitor }),
-      message: t('remove.message', { visitor, zoneName }),
-      emphasis: [zoneName],
-      confirmLabel: t('remove.action'),
-      icon: Trash2,
-      isDestructive: true,
-      change: buildDeleteChange(scope, rule),
-      successMessage: t('remove.done'),
-      onSuccess: () => navigation.goBack(),
-    });
-  }
 
   return (
     <ResourceDetail
@@ -96,13 +77,13 @@ function IpAccessRuleDetail({ scope, ruleId }: { scope: ZoneScope; ruleId: strin
             <Banner tone="neutral" message={t('inherited')} />
           ) : (
             <ChangeSection>
-              <ChangeRow
-                scope={scope}
-                permission="firewallServices.edit"
-                icon={Trash2}
-                title={t('remove.action')}
-                isDestructive
-                onPress={() => confirmDeletion(rule)}
+              <DeleteResourceRow
+                title={t('remove.title', { visitor: formatVisitor(rule) })}
+                message={t('remove.message', { visitor: formatVisitor(rule), zoneName })}
+                emphasis={[zoneName]}
+                confirmLabel={t('remove.action')}
+                change={buildDeleteChange(scope, rule)}
+                successMessage={t('remove.done')}
               />
             </ChangeSection>
           )}

@@ -4,6 +4,7 @@ import { createOptionalTextSchema } from '../../../containers';
 import { parseIpAddress, parseIpRange } from '../../../core/network/ipAddress';
 import { getTranslator } from '../../../i18n';
 import type { IpAccessRuleInput } from '../../../services/provider/ipAccessRules';
+import { addFieldIssue } from '../../shared';
 
 const t = getTranslator('ipAccessRules');
 
@@ -54,11 +55,7 @@ export const ruleFormSchema = z
   })
   .superRefine((values, context) => {
     if (parseConfiguration(values.kind, values[values.kind]) === null) {
-      context.addIssue({
-        code: 'custom',
-        path: [values.kind],
-        message: INVALID_VISITOR_MESSAGES[values.kind],
-      });
+      addFieldIssue(context, [values.kind], INVALID_VISITOR_MESSAGES[values.kind]);
     }
   });
 

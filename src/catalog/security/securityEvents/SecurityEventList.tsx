@@ -1,3 +1,4 @@
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 
@@ -22,15 +23,13 @@ import { useSecurityEvents, type KeyedEvent } from './useSecurityEvents';
 const t = getTranslator('securityEvents');
 const tCommon = getTranslator('common');
 
-const HOUR_SECONDS = 3600;
 /** Every plan allows this range. */
-const DAY_SECONDS = 24 * HOUR_SECONDS;
 const RANGES = [
-  { value: HOUR_SECONDS, label: t('ranges.hour') },
-  { value: 6 * HOUR_SECONDS, label: t('ranges.sixHours') },
-  { value: DAY_SECONDS, label: t('ranges.day') },
-  { value: 3 * DAY_SECONDS, label: t('ranges.threeDays') },
-  { value: 7 * DAY_SECONDS, label: t('ranges.week') },
+  { value: secondsInHour, label: t('ranges.hour') },
+  { value: 6 * secondsInHour, label: t('ranges.sixHours') },
+  { value: secondsInDay, label: t('ranges.day') },
+  { value: 3 * secondsInDay, label: t('ranges.threeDays') },
+  { value: 7 * secondsInDay, label: t('ranges.week') },
 ];
 
 const SORT_ORDERS: SortOrder<KeyedEvent>[] = [
@@ -51,9 +50,9 @@ function getSearchText(event: KeyedEvent): string {
 
 export function SecurityEventList({ scope }: { scope: ZoneScope }): ReactElement {
   const openPage = useOpenPage();
-  const [rangeSeconds, setRangeSeconds] = useState(DAY_SECONDS);
+  const [rangeSeconds, setRangeSeconds] = useState(secondsInDay);
   const { query, isLoadingOlder, loadOlderEvents } = useSecurityEvents(scope, rangeSeconds);
-  const maxRangeSeconds = useProviderQuery(maxEventRangeQuery, scope).data ?? DAY_SECONDS;
+  const maxRangeSeconds = useProviderQuery(maxEventRangeQuery, scope).data ?? secondsInDay;
   const events = query.data ?? [];
   return (
     <ResourceList

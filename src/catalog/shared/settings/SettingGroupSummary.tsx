@@ -19,7 +19,7 @@ import { getTranslator } from '../../../i18n';
 import { describeError } from '../../../i18n/describeError';
 import type { ZoneSetting } from '../../../services/provider/zoneSettings';
 import { sizes, type Tone } from '../../../theme';
-import { ResourceDetail } from '../ResourceDetail';
+import { ResourceDetail } from '../details/ResourceDetail';
 import { useOpenPage, type WorkspacePage } from '../workspacePage';
 import {
   formatSettingValue,

@@ -3,7 +3,8 @@ import type { FormChange, MergeRemoteValues } from '../../../containers';
 import type { Permission } from '../../../core/permissions/permission';
 import type { ZoneScope } from '../../../core/scope/providerScope';
 import { getTranslator } from '../../../i18n';
-import { formatList, formatOnOff, formatUnknownValue } from '../../../i18n/format';
+import { capitalizeText, formatList, formatOnOff, formatUnknownValue } from '../../../i18n/format';
+import { findOptionLabel } from '../forms/options';
 
 const t = getTranslator('settingGroups');
 
@@ -77,9 +78,7 @@ export function isSettingOn(value: unknown): boolean {
 }
 
 export function formatSettingValue(setting: SettingDefinition, value: unknown): string {
-  const label =
-    setting.options?.find(option => option.value === value)?.label ??
-    setting.formatOtherValue?.(value);
+  const label = findOptionLabel(setting.options, value) ?? setting.formatOtherValue?.(value);
   if (label !== undefined) {
     return label;
   }
@@ -98,5 +97,5 @@ export function formatEdits(edits: readonly SettingEdit[]): string {
         : t(isSettingOn(after) ? 'edits.turnOn' : 'edits.turnOff', { label: setting.label }),
     ),
   );
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }

@@ -16,10 +16,14 @@ import { useCopyToClipboard, useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatBytes, formatDate, formatOnOff, formatUnknownValue } from '../../../i18n/format';
 import type { D1Database } from '../../../services/provider/d1Databases';
-import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
-import { DetailPage } from '../../workers/shared/DetailPage';
-import { SectionFallback } from '../../workers/shared/SectionFallback';
-import { useDetailQuery } from '../../workers/shared/useDetailQuery';
+import {
+  definePage,
+  DeleteResourceRow,
+  DetailPage,
+  SectionFallback,
+  useDetailQuery,
+  useOpenPage,
+} from '../../shared';
 import { formatJurisdiction } from '../shared/placement';
 import { buildDatabaseDeletion } from './changes';
 import { d1RestoreFormPage } from './D1RestoreForm';

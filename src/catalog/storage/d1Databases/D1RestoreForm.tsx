@@ -14,8 +14,7 @@ import type { AccountScope } from '../../../core/scope/providerScope';
 import { useCopyToClipboard, useServices } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import type { D1Database } from '../../../services/provider/d1Databases';
-import { defineFormPage } from '../../shared';
-import { TimeFields } from '../../workers/shared/TimeFields';
+import { defineFormPage, TimeFields } from '../../shared';
 import { buildDatabaseRestore } from './changes';
 import {
   createRestoreSchema,

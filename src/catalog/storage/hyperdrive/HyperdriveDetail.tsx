@@ -12,9 +12,14 @@ import {
   deleteHyperdriveConfig,
   restartHyperdrivePool,
 } from '../../../services/provider/hyperdriveConfigs';
-import { definePage, DeleteResourceRow, MASKED_VALUE, useOpenPage } from '../../shared';
-import { DetailPage } from '../../workers/shared/DetailPage';
-import { useDetailQuery } from '../../workers/shared/useDetailQuery';
+import {
+  definePage,
+  DeleteResourceRow,
+  DetailPage,
+  MASKED_VALUE,
+  useDetailQuery,
+  useOpenPage,
+} from '../../shared';
 import { buildHyperdriveChange, type HyperdrivePageProps } from './changes';
 import { hyperdriveOriginFormPage } from './HyperdriveOriginForm';
 import { hyperdriveSettingsFormPage } from './HyperdriveSettingsForm';

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '../../../components';
 import { FormSwitchRow, FormTextField, GuidedForm, type FormStep } from '../../../containers';
 import { getTranslator } from '../../../i18n';
-import { defineFormPage } from '../../shared';
-import { locateNameError } from '../../workers/shared/fieldErrors';
+import { defineFormPage, locateNameError } from '../../shared';
 import { buildHyperdriveUpdate, type HyperdrivePageProps } from './changes';
 import {
   createHyperdriveSettingsSchema,

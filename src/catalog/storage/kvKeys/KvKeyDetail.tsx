@@ -18,9 +18,13 @@ import { useCopyToClipboard, useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatBytes, formatDateTime } from '../../../i18n/format';
 import type { KvKey } from '../../../services/provider/kvKeys';
-import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
-import { DetailPage } from '../../workers/shared/DetailPage';
-import { SectionFallback } from '../../workers/shared/SectionFallback';
+import {
+  definePage,
+  DeleteResourceRow,
+  DetailPage,
+  SectionFallback,
+  useOpenPage,
+} from '../../shared';
 import type { KvNamespacePageProps } from '../kvNamespaces/KvNamespacePicker';
 import { buildKeyDeletion } from './changes';
 import { kvKeyFormPage } from './KvKeyForm';

@@ -17,8 +17,7 @@ import { useAppNavigation, useProviderQuery, useServices } from '../../../hooks'
 import { getTranslator } from '../../../i18n';
 import { formatDateTime } from '../../../i18n/format';
 import type { KvEntry } from '../../../services/provider/kvKeys';
-import { defineFormPage } from '../../shared';
-import { locateNameError } from '../../workers/shared/fieldErrors';
+import { defineFormPage, locateNameError } from '../../shared';
 import type { KvNamespacePageProps } from '../kvNamespaces/KvNamespacePicker';
 import { buildKeyCreation, buildKeyUpdate } from './changes';
 import {

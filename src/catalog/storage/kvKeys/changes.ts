@@ -9,7 +9,7 @@ import {
   type KvKeyTarget,
 } from '../../../services/provider/kvKeys';
 import type { Change } from '../../../store/changes/change';
-import { createFieldError } from '../../workers/shared/fieldErrors';
+import { createFieldError } from '../../shared';
 import type { KvNamespacePageProps } from '../kvNamespaces/KvNamespacePicker';
 import { toFormValues, toKvExpiry, type KeyFormValues } from './formValues';
 import { kvEntryQuery, kvKeysQuery } from './queries';

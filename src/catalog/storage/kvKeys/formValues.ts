@@ -8,6 +8,7 @@ import { removeInvisibleCharacters } from '../../../core/text/invisibleCharacter
 import { getTranslator } from '../../../i18n';
 import { formatBytes, formatDateTime, formatDuration } from '../../../i18n/format';
 import type { KvEntry, KvExpiry } from '../../../services/provider/kvKeys';
+import { addFieldIssue } from '../../shared';
 
 const t = getTranslator('kvKeys');
 
@@ -69,7 +70,7 @@ export function createKeySchema(isNew: boolean): z.ZodType<KeyFormValues, KeyFor
     .superRefine(({ expiryMode, ttlAmount }, context) => {
       const issue = ttlAmountSchema.safeParse(ttlAmount).error?.issues[0];
       if (expiryMode === 'after' && issue) {
-        context.addIssue({ code: 'custom', path: ['ttlAmount'], message: issue.message });
+        addFieldIssue(context, ['ttlAmount'], issue.message);
       }
     });
 }

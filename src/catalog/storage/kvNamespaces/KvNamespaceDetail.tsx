@@ -9,9 +9,13 @@ import { getTranslator } from '../../../i18n';
 import { formatNumber } from '../../../i18n/format';
 import type { CursorPage } from '../../../services/provider/cursorPage';
 import type { KvKey } from '../../../services/provider/kvKeys';
-import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
-import { DetailPage } from '../../workers/shared/DetailPage';
-import { useDetailQuery } from '../../workers/shared/useDetailQuery';
+import {
+  definePage,
+  DeleteResourceRow,
+  DetailPage,
+  useDetailQuery,
+  useOpenPage,
+} from '../../shared';
 import { kvKeyListPage } from '../kvKeys/KvKeyList';
 import { formatKeyCount } from '../kvKeys/presentation';
 import { kvKeysQuery } from '../kvKeys/queries';

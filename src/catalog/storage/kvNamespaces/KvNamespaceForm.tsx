@@ -5,8 +5,7 @@ import { createRequiredTextSchema, GuidedForm } from '../../../containers';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { getTranslator } from '../../../i18n';
 import type { KvNamespace } from '../../../services/provider/kvNamespaces';
-import { defineFormPage } from '../../shared';
-import { locateNameError } from '../../workers/shared/fieldErrors';
+import { defineFormPage, locateNameError } from '../../shared';
 import { createNameStep } from '../shared/formSteps';
 import { buildNamespaceCreation, buildNamespaceRename } from './changes';
 

@@ -8,13 +8,13 @@ import { getTranslator } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import type { KvNamespace } from '../../../services/provider/kvNamespaces';
 import {
+  ListHeading,
   ResourceList,
   sortByText,
   useOpenPage,
   type SortOrder,
   type WorkspacePage,
 } from '../../shared';
-import { ListHeading } from '../../workers/shared/ListHeading';
 import { kvNamespaceFormPage } from './KvNamespaceForm';
 import { kvNamespacesQuery } from './queries';
 

@@ -25,11 +25,15 @@ import {
   joinDetails,
 } from '../../../i18n/format';
 import type { Queue, QueueMetrics } from '../../../services/provider/queues';
-import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
-import { ConfirmationRow } from '../../shared/ConfirmationRow';
-import { DetailPage } from '../../workers/shared/DetailPage';
-import { SectionFallback } from '../../workers/shared/SectionFallback';
-import { useDetailQuery } from '../../workers/shared/useDetailQuery';
+import {
+  ConfirmationRow,
+  definePage,
+  DeleteResourceRow,
+  DetailPage,
+  SectionFallback,
+  useDetailQuery,
+  useOpenPage,
+} from '../../shared';
 import { buildQueueConfirmation } from './changes';
 import { describeQueueTiming, toFormValues } from './formValues';
 import { describeQueueStatus } from './presentation';

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { Option } from '../../../components';
 import { FormChips, GuidedForm, type FormStep } from '../../../containers';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { getTranslator } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
 import type { Queue } from '../../../services/provider/queues';
-import { defineFormPage } from '../../shared';
-import { locateNameError } from '../../workers/shared/fieldErrors';
+import { createNumberOptions, defineFormPage, locateNameError } from '../../shared';
 import { createNameStep } from '../shared/formSteps';
 import { buildQueueCreation, buildQueueUpdate } from './changes';
 import {
@@ -25,15 +23,6 @@ const tCommon = getTranslator('common');
 const DELAYS_SECONDS = [0, 30, 60, 300, 3600, 43_200];
 const RETENTIONS_SECONDS = [3600, 86_400, 345_600, 604_800, 1_209_600];
 
-function createDurationOptions(
-  presets: readonly number[],
-  currentSeconds: number,
-): Option<number>[] {
-  return [...new Set([...presets, currentSeconds])]
-    .sort((left, right) => left - right)
-    .map(value => ({ value, label: formatQueueDuration(value) }));
-}
-
 function QueueForm({ scope, queue }: { scope: AccountScope; queue?: Queue }): ReactElement {
   const initialValues = queue ? toFormValues(queue) : NEW_QUEUE_VALUES;
   const timingStep: FormStep<QueueFormValues> = {
@@ -46,14 +35,22 @@ function QueueForm({ scope, queue }: { scope: AccountScope; queue?: Queue }): Re
           name="delaySeconds"
           label={t('fields.delay')}
           hint={t('form.delayHint')}
-          options={createDurationOptions(DELAYS_SECONDS, initialValues.delaySeconds)}
+          options={createNumberOptions(
+            DELAYS_SECONDS,
+            initialValues.delaySeconds,
+            formatQueueDuration,
+          )}
         />
         <FormChips
           control={control}
           name="retentionSeconds"
           label={t('fields.retention')}
           hint={t('form.retentionHint')}
-          options={createDurationOptions(RETENTIONS_SECONDS, initialValues.retentionSeconds)}
+          options={createNumberOptions(
+            RETENTIONS_SECONDS,
+            initialValues.retentionSeconds,
+            formatQueueDuration,
+          )}
         />
       </>
     ),

@@ -4,7 +4,7 @@ import type { FieldValue } from '../../../core/change/fieldChanges';
 import { getTranslator } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
 import type { Queue, QueueSettings } from '../../../services/provider/queues';
-import { createNameSchema } from '../../workers/shared/nameSchema';
+import { createNameSchema } from '../../shared';
 
 const t = getTranslator('queues');
 const tCommon = getTranslator('common');

@@ -11,11 +11,15 @@ import { useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDate } from '../../../i18n/format';
 import type { R2Bucket } from '../../../services/provider/r2Buckets';
-import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
-import { DetailPage } from '../../workers/shared/DetailPage';
-import { SectionFallback } from '../../workers/shared/SectionFallback';
-import { useDetailQuery } from '../../workers/shared/useDetailQuery';
-import { WebLinkRow } from '../../workers/shared/WebLinkRow';
+import {
+  definePage,
+  DeleteResourceRow,
+  DetailPage,
+  SectionFallback,
+  useDetailQuery,
+  useOpenPage,
+  WebLinkRow,
+} from '../../shared';
 import { formatJurisdiction, formatStorageLocation } from '../shared/placement';
 import { buildBucketDeletion, buildPublicAccessConfirmation } from './changes';
 import { describeBucketAccess, formatStorageClass, getR2DomainStatus } from './presentation';

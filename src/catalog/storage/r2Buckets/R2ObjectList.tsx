@@ -8,9 +8,13 @@ import { useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatBytes, formatNumber, formatRelativeTime, joinDetails } from '../../../i18n/format';
 import type { R2Object } from '../../../services/provider/r2Buckets';
-import { definePage, useOpenPage, type WorkspacePage } from '../../shared';
-import { PagedList } from '../../workers/shared/PagedList';
-import { usePagedQuery } from '../../workers/shared/usePagedQuery';
+import {
+  definePage,
+  PagedList,
+  useOpenPage,
+  usePagedQuery,
+  type WorkspacePage,
+} from '../../shared';
 import { usePrefixSearch } from '../shared/usePrefixSearch';
 import { r2ObjectsQuery, type BucketScope } from './queries';
 import { getObjectBaseName, r2ObjectDetailPage } from './R2ObjectDetail';

@@ -5,6 +5,7 @@ import type { Option, Status } from '../../../components';
 import { getTranslator } from '../../../i18n';
 import { formatList, formatOnOff, formatUnknownValue } from '../../../i18n/format';
 import type { R2Domain } from '../../../services/provider/r2Buckets';
+import { findOptionLabel } from '../../shared';
 
 const t = getTranslator('r2Buckets');
 
@@ -20,10 +21,7 @@ export const STORAGE_CLASS_OPTIONS: Option[] = (['Standard', 'InfrequentAccess']
 );
 
 export function formatStorageClass(storageClass: string | null | undefined): string {
-  return (
-    STORAGE_CLASS_OPTIONS.find(({ value }) => value === storageClass)?.label ??
-    formatUnknownValue(storageClass)
-  );
+  return findOptionLabel(STORAGE_CLASS_OPTIONS, storageClass) ?? formatUnknownValue(storageClass);
 }
 
 export function getR2DomainStatus({ enabled, status }: R2Domain): Status {

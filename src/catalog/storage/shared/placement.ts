@@ -3,6 +3,7 @@ import type { FieldValue } from '../../../core/change/fieldChanges';
 import { getTranslator } from '../../../i18n';
 import { formatUnknownValue } from '../../../i18n/format';
 import { DEFAULT_JURISDICTION } from '../../../services/provider/r2Buckets';
+import { findOptionLabel } from '../../shared';
 
 const tStorage = getTranslator('storage');
 
@@ -24,19 +25,16 @@ export interface Placement {
   location: string;
 }
 
-function findLabel(options: readonly Option[], value: string | null | undefined): string {
-  return (
-    options.find(option => option.value === value?.toLowerCase())?.label ??
-    formatUnknownValue(value)
-  );
+function formatOptionValue(options: readonly Option[], value: string | null | undefined): string {
+  return findOptionLabel(options, value?.toLowerCase()) ?? formatUnknownValue(value);
 }
 
 export function formatStorageLocation(location: string | null | undefined): string {
-  return findLabel(LOCATION_OPTIONS, location);
+  return formatOptionValue(LOCATION_OPTIONS, location);
 }
 
 export function formatJurisdiction(jurisdiction: string | null | undefined): string {
-  return findLabel(JURISDICTION_OPTIONS, jurisdiction ?? DEFAULT_JURISDICTION);
+  return formatOptionValue(JURISDICTION_OPTIONS, jurisdiction ?? DEFAULT_JURISDICTION);
 }
 
 /** A jurisdiction takes precedence over a location, so the hint is sent only without one. */

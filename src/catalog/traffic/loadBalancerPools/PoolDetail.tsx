@@ -8,8 +8,7 @@ import { useCopyToClipboard, useProviderQuery, useScreenTitle } from '../../../h
 import { getTranslator } from '../../../i18n';
 import { formatRelativeTime, joinDetails } from '../../../i18n/format';
 import type { Pool } from '../../../services/provider/loadBalancerPools';
-import { definePage, ResourceDetail, useOpenPage } from '../../shared';
-import { ConfirmationRow } from '../../shared/ConfirmationRow';
+import { ConfirmationRow, definePage, ResourceDetail, useOpenPage } from '../../shared';
 import { buildPoolToggleConfirmation } from './changes';
 import { toFormValues } from './formValues';
 import { originDetailPage } from './OriginDetail';

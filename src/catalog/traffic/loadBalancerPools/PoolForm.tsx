@@ -12,7 +12,7 @@ import type { AccountScope } from '../../../core/scope/providerScope';
 import { getTranslator } from '../../../i18n';
 import { formatList } from '../../../i18n/format';
 import type { Pool } from '../../../services/provider/loadBalancerPools';
-import { defineFormPage } from '../../shared';
+import { defineFormPage, locateErrorByPointer } from '../../shared';
 import { buildUpdateChange } from './changes';
 import { poolFormSchema, type PoolFormValues } from './formValues';
 import { computePercentage } from './poolHealth';
@@ -150,8 +150,8 @@ function PoolForm(props: PoolFormProps): ReactElement {
       createChanges={(_values, mergeRemoteValues) => [
         buildUpdateChange(scope, pool, mergeRemoteValues),
       ]}
-      locateError={({ pointer }) =>
-        pointer === '/minimum_origins' ? { fieldName: 'minimumOriginCount' } : undefined
+      locateError={error =>
+        locateErrorByPointer(error, { '/minimum_origins': 'minimumOriginCount' })
       }
       submitLabel={t('form.submit')}
       successMessage={t('form.saved')}

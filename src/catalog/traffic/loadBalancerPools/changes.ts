@@ -2,7 +2,7 @@ import Power from 'lucide-react-native/icons/power';
 import PowerOff from 'lucide-react-native/icons/power-off';
 
 import type { ChangeConfirmation, FormChange, MergeRemoteValues } from '../../../containers';
-import { ProviderRequestError } from '../../../core/errors/providerError';
+import { ProviderRequestError, requireResource } from '../../../core/errors/providerError';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { getTranslator } from '../../../i18n';
 import { formatOnOff } from '../../../i18n/format';
@@ -85,12 +85,9 @@ export function buildOriginToggleConfirmation(
     async sendRequest(client) {
       const remotePool = await getPool(client, scope.accountId, pool.id);
       const remoteOrigins = getOrigins(remotePool);
-      const remoteOrigin = remoteOrigins.find(
-        candidate => getOriginKey(candidate) === getOriginKey(origin),
+      const remoteOrigin = requireResource(
+        remoteOrigins.find(candidate => getOriginKey(candidate) === getOriginKey(origin)),
       );
-      if (remoteOrigin === undefined) {
-        throw new ProviderRequestError({ kind: 'notFound' });
-      }
       // Another origin was disabled remotely, and the user has not seen the failover warning.
       if (!enabled && !causesFailover && isOriginRequired(remotePool, remoteOrigin, probes)) {
         throw new ProviderRequestError({ kind: 'conflict' });

@@ -6,9 +6,13 @@ import { ChangeSection } from '../../../containers';
 import type { ZoneScope } from '../../../core/scope/providerScope';
 import { useCopyToClipboard, useProviderQuery, useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
-import { definePage, ResourceDetail, useOpenPage } from '../../shared';
-import { ConfirmationRow } from '../../shared/ConfirmationRow';
-import { DeleteResourceRow } from '../../shared/DeleteResourceRow';
+import {
+  ConfirmationRow,
+  definePage,
+  DeleteResourceRow,
+  ResourceDetail,
+  useOpenPage,
+} from '../../shared';
 import {
   buildDeleteConfirmation,
   buildQueueAllConfirmation,

@@ -7,8 +7,7 @@ import { useZone } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatNumber } from '../../../i18n/format';
 import type { WaitingRoom } from '../../../services/provider/waitingRooms';
-import { defineFormPage } from '../../shared';
-import { AddressAndNameFields } from '../../shared/AddressAndNameFields';
+import { AddressAndNameFields, defineFormPage, locateErrorByPointer } from '../../shared';
 import { buildCreateChange, buildUpdateChange } from './changes';
 import {
   createNewRoomValues,
@@ -101,10 +100,7 @@ function WaitingRoomForm({ scope, room }: { scope: ZoneScope; room?: WaitingRoom
       createChanges={(values, mergeRemoteValues) => [
         room ? buildUpdateChange(scope, room, mergeRemoteValues) : buildCreateChange(scope, values),
       ]}
-      locateError={({ pointer = '' }) => {
-        const fieldName = FIELD_NAMES_BY_POINTER[pointer];
-        return fieldName && { fieldName };
-      }}
+      locateError={error => locateErrorByPointer(error, FIELD_NAMES_BY_POINTER)}
       submitLabel={t('form.submit')}
       successMessage={t('form.saved')}
     />

@@ -8,7 +8,7 @@ import {
 import { normalizePageAddress } from '../../../core/network/pageAddress';
 import { getTranslator } from '../../../i18n';
 import type { WaitingRoomInput } from '../../../services/provider/waitingRooms';
-import { createIdentifierNameSchema } from '../../shared/identifierName';
+import { addFieldIssue, createIdentifierNameSchema } from '../../shared';
 
 const t = getTranslator('waitingRooms');
 
@@ -41,11 +41,7 @@ export function createRoomFormSchema(zoneName: string): z.ZodType<RoomFormValues
     })
     .superRefine(({ admissionsPerMinute, maxActiveCount }, context) => {
       if (Number(admissionsPerMinute) > Number(maxActiveCount)) {
-        context.addIssue({
-          code: 'custom',
-          path: ['admissionsPerMinute'],
-          message: t('form.rateAboveCapacity'),
-        });
+        addFieldIssue(context, ['admissionsPerMinute'], t('form.rateAboveCapacity'));
       }
     });
 }

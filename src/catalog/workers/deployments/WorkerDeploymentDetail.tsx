@@ -14,9 +14,7 @@ import { useCopyToClipboard, useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDateTime, formatRelativeTime, joinDetails } from '../../../i18n/format';
 import type { WorkerDeployment } from '../../../services/provider/workerDeployments';
-import { definePage, useOpenPage } from '../../shared';
-import { DetailPage } from '../shared/DetailPage';
-import { useDetailQuery } from '../shared/useDetailQuery';
+import { definePage, DetailPage, useDetailQuery, useOpenPage } from '../../shared';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import {
   describeWorkerDeployment,

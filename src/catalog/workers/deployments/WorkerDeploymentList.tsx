@@ -6,10 +6,14 @@ import { useProviderQuery, useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatRelativeTime, joinDetails } from '../../../i18n/format';
 import type { WorkerDeployment } from '../../../services/provider/workerDeployments';
-import { definePage, ResourceList, useOpenPage } from '../../shared';
-import { ListHeading } from '../shared/ListHeading';
-import { getPagingProps } from '../shared/PagedList';
-import { usePagedQuery } from '../shared/usePagedQuery';
+import {
+  definePage,
+  getPagingProps,
+  ListHeading,
+  ResourceList,
+  useOpenPage,
+  usePagedQuery,
+} from '../../shared';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import { describeWorkerDeployment, formatDeployedVersions } from './presentation';
 import { workerDeploymentsQuery, workerVersionsQuery } from './queries';

@@ -20,8 +20,7 @@ import { useCopyToClipboard, useRefresh, useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import type { PagesDeployment, PagesProject } from '../../../services/provider/pagesProjects';
 import { spacing } from '../../../theme';
-import { definePage } from '../../shared';
-import { useDetailQuery } from '../shared/useDetailQuery';
+import { definePage, useDetailQuery } from '../../shared';
 import { isDeploymentBuilding } from './presentation';
 import { pagesDeploymentQuery, useBuildLog } from './queries';
 

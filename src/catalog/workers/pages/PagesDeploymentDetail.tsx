@@ -7,11 +7,15 @@ import { ChangeRow, ChangeSection, useConfirmChange } from '../../../containers'
 import { useCopyToClipboard } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDateTime, formatRelativeTime, joinDetails } from '../../../i18n/format';
-import { definePage, useOpenPage, type MainAction } from '../../shared';
-import { DetailPage } from '../shared/DetailPage';
-import { SectionFallback } from '../shared/SectionFallback';
-import { useDetailQuery } from '../shared/useDetailQuery';
-import { WebLinkRow } from '../shared/WebLinkRow';
+import {
+  definePage,
+  DetailPage,
+  SectionFallback,
+  useDetailQuery,
+  useOpenPage,
+  WebLinkRow,
+  type MainAction,
+} from '../../shared';
 import { BuildLogLine, buildLogPage, type PagesDeploymentPageProps } from './BuildLog';
 import { BuildStages } from './BuildStages';
 import { buildRetryConfirmation, buildRollbackConfirmation } from './confirmations';

@@ -6,11 +6,14 @@ import { useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatRelativeTime, joinDetails } from '../../../i18n/format';
 import type { PagesDeployment } from '../../../services/provider/pagesProjects';
-import { definePage, useOpenPage } from '../../shared';
-import { ListHeading } from '../shared/ListHeading';
-import { PagedList } from '../shared/PagedList';
-import { useDetailQuery } from '../shared/useDetailQuery';
-import { usePagedQuery } from '../shared/usePagedQuery';
+import {
+  definePage,
+  ListHeading,
+  PagedList,
+  useDetailQuery,
+  useOpenPage,
+  usePagedQuery,
+} from '../../shared';
 import type { PagesDeploymentPageProps } from './BuildLog';
 import { pagesDeploymentDetailPage } from './PagesDeploymentDetail';
 import {

@@ -13,7 +13,7 @@ import {
   type PagesProjectTarget,
 } from '../../../services/provider/pagesProjects';
 import { defineProviderQuery } from '../../../store/queries/defineProviderQuery';
-import { PROGRESS_POLLING_INTERVAL_MS } from '../shared/useDetailQuery';
+import { PROGRESS_POLLING_INTERVAL_MS } from '../../shared';
 
 type ProjectScope = AccountScope & PagesProjectTarget;
 type DeploymentScope = AccountScope & PagesDeploymentTarget;

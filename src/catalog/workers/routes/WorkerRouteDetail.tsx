@@ -7,9 +7,13 @@ import { toAccountScope, type ZoneScope } from '../../../core/scope/providerScop
 import { useCopyToClipboard, useOptionalProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import type { WorkerRoute } from '../../../services/provider/workerRoutes';
-import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
-import { DetailPage } from '../shared/DetailPage';
-import { useDetailQuery } from '../shared/useDetailQuery';
+import {
+  definePage,
+  DeleteResourceRow,
+  DetailPage,
+  useDetailQuery,
+  useOpenPage,
+} from '../../shared';
 import { workersQuery } from '../shared/workerQueries';
 import { workerDetailPage } from '../workers/WorkerDetail';
 import { buildWorkerRouteDeletion } from './changes';

@@ -24,8 +24,7 @@ import {
 } from '../../../core/workers/cronSchedule';
 import { getTranslator } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
-import { defineFormPage } from '../../shared';
-import { MINUTE_OPTIONS, TimeFields } from '../shared/TimeFields';
+import { defineFormPage, MINUTE_OPTIONS, TimeFields } from '../../shared';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import { buildScheduleChange } from './changes';
 import {

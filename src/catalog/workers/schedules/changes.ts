@@ -10,7 +10,7 @@ import {
 } from '../../../services/provider/workerSchedules';
 import type { Change } from '../../../store/changes/change';
 import { defineUndoHandler } from '../../../store/changes/undoHandler';
-import { createFieldError } from '../shared/fieldErrors';
+import { createFieldError } from '../../shared';
 import { describeCron } from './presentation';
 import { workerSchedulesQuery } from './queries';
 

@@ -5,7 +5,7 @@ import type { FieldValue } from '../../../core/change/fieldChanges';
 import { parseCron } from '../../../core/workers/cronSchedule';
 import { getTranslator } from '../../../i18n';
 import { formatList, formatRelativeTime } from '../../../i18n/format';
-import { formatTwoDigits } from '../shared/TimeFields';
+import { formatTwoDigits } from '../../shared';
 import { getDayPreset } from './formValues';
 
 const t = getTranslator('workerSchedules');

@@ -11,9 +11,7 @@ import {
 } from '../../../containers';
 import { useServices, useToast } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
-import { defineFormPage, MASKED_VALUE } from '../../shared';
-import { locateNameError } from '../shared/fieldErrors';
-import { createNameSchema } from '../shared/nameSchema';
+import { createNameSchema, defineFormPage, locateNameError, MASKED_VALUE } from '../../shared';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import { buildSecretWrite } from './changes';
 

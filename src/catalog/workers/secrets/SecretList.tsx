@@ -7,13 +7,13 @@ import { getTranslator } from '../../../i18n';
 import type { WorkerSecret } from '../../../services/provider/workerSecrets';
 import {
   definePage,
+  ListHeading,
   MASKED_VALUE,
   ResourceList,
   sortByText,
   useOpenPage,
   type SortOrder,
 } from '../../shared';
-import { ListHeading } from '../shared/ListHeading';
 import type { WorkerPageProps } from '../shared/workerQueries';
 import { workerSecretsQuery } from './queries';
 import { secretDetailPage } from './SecretDetail';

@@ -9,8 +9,8 @@ import {
   putWorkerSecret,
 } from '../../../services/provider/workerSecrets';
 import type { Change } from '../../../store/changes/change';
+import { createFieldError } from '../../shared';
 import { DEPLOYMENT_QUERIES } from '../deployments/queries';
-import { createFieldError } from '../shared/fieldErrors';
 import { workerSecretsQuery } from './queries';
 
 const t = getTranslator('workerSecrets');

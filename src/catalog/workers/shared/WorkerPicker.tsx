@@ -8,6 +8,7 @@ import { getTranslator } from '../../../i18n';
 import { formatRelativeTime, joinDetails } from '../../../i18n/format';
 import type { WorkerScript } from '../../../services/provider/workers';
 import {
+  ListHeading,
   ResourceList,
   sortByNewest,
   sortByText,
@@ -15,7 +16,6 @@ import {
   type SortOrder,
   type WorkspacePage,
 } from '../../shared';
-import { ListHeading } from './ListHeading';
 import { workersQuery, type WorkerPageProps } from './workerQueries';
 
 const t = getTranslator('workers');

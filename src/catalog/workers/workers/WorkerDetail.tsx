@@ -9,15 +9,19 @@ import { ChangeSection } from '../../../containers';
 import { useAppSelector, useCopyToClipboard, useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDate, formatList } from '../../../i18n/format';
-import { definePage, DeleteResourceRow, useOpenPage } from '../../shared';
+import {
+  definePage,
+  DeleteResourceRow,
+  DetailPage,
+  useDetailQuery,
+  useOpenPage,
+  WebLinkRow,
+} from '../../shared';
 import { workerDeploymentListPage } from '../deployments/WorkerDeploymentList';
 import { workerSchedulesQuery } from '../schedules/queries';
 import { scheduleListPage } from '../schedules/ScheduleList';
 import { workerSecretsQuery } from '../secrets/queries';
 import { secretListPage } from '../secrets/SecretList';
-import { DetailPage } from '../shared/DetailPage';
-import { useDetailQuery } from '../shared/useDetailQuery';
-import { WebLinkRow } from '../shared/WebLinkRow';
 import { formatDeploymentTime, getWorkerStatus } from '../shared/WorkerPicker';
 import { workerQuery, workersQuery, type WorkerPageProps } from '../shared/workerQueries';
 import { buildWorkerDeletion } from './changes';

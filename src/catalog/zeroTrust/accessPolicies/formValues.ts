@@ -11,8 +11,9 @@ import { normalizeIdentity } from '../../../core/access/pastedValues';
 import { parseAddressOrRange } from '../../../core/network/cidr';
 import { getTranslator } from '../../../i18n';
 import type { AccessPolicyInput } from '../../../services/provider/accessPolicies';
+import { addFieldIssue } from '../../shared';
 import { createValueListSchema } from '../valueLists';
-import { GROUP_NAMES, type GroupName } from './presentation';
+import { GROUP_NAMES } from './presentation';
 
 const t = getTranslator('accessPolicies');
 
@@ -54,20 +55,18 @@ const accessSchema = z
     exclude: ruleGroupSchema,
   })
   .superRefine((values, context) => {
-    const addIssue = (groupName: GroupName, field: RuleField, message: string): void =>
-      context.addIssue({ code: 'custom', path: [groupName, field], message });
     if (toAccessRules(values.include).length === 0) {
-      addIssue('include', getMainField(values.decision), t('form.missingRule'));
+      addFieldIssue(context, ['include', getMainField(values.decision)], t('form.missingRule'));
     }
     for (const groupName of GROUP_NAMES) {
       if (!requiresSignIn(values.decision) && values[groupName].identities !== '') {
-        addIssue(groupName, 'identities', t('form.identityWithoutSignIn'));
+        addFieldIssue(context, [groupName, 'identities'], t('form.identityWithoutSignIn'));
       }
     }
     // Every `require` rule must match, and a request has one country and one token.
     for (const field of ['countryCodes', 'serviceTokenIds'] as const) {
       if (values.require[field].length > 1) {
-        addIssue('require', field, t('form.impossibleRequirement'));
+        addFieldIssue(context, ['require', field], t('form.impossibleRequirement'));
       }
     }
   });

@@ -7,7 +7,7 @@ import type { LucideIcon, Option, Status } from '../../../components';
 import { subtractRules } from '../../../core/access/accessRules';
 import type { FieldValue } from '../../../core/change/fieldChanges';
 import { getTranslator } from '../../../i18n';
-import { formatList, formatUnknownValue } from '../../../i18n/format';
+import { capitalizeText, formatList, formatUnknownValue } from '../../../i18n/format';
 import type { AccessPolicyInput } from '../../../services/provider/accessPolicies';
 import type { ServiceToken } from '../../../services/provider/serviceTokens';
 import type { Sentence } from '../SentenceRow';
@@ -53,7 +53,7 @@ export function describeGroup(
     const { condition } = description;
     // "Anyone in Germany" would read as if one requirement were enough.
     return groupName === 'require'
-      ? { ...description, title: condition.charAt(0).toUpperCase() + condition.slice(1) }
+      ? { ...description, title: capitalizeText(condition) }
       : description;
   });
 }

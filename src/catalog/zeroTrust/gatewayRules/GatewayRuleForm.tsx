@@ -8,7 +8,7 @@ import {
   GuidedForm,
   type FormStep,
 } from '../../../containers';
-import { splitLines } from '../../../core/access/pastedValues';
+import { splitNormalizedValues } from '../../../core/access/pastedValues';
 import type { FieldValue } from '../../../core/change/fieldChanges';
 import { formatHostname, isHostnameInZone } from '../../../core/network/hostname';
 import type { AccountScope } from '../../../core/scope/providerScope';
@@ -61,7 +61,7 @@ function describeValues({
     { label: tCommon('name'), value: name },
     {
       label: t('fields.domains'),
-      value: splitLines(domains ?? '')
+      value: splitNormalizedValues(domains ?? '')
         .map(formatHostname)
         .join(', '),
     },
@@ -78,7 +78,7 @@ function listWarnings(
   if (!isEnabled) {
     return [t('sentence.off')];
   }
-  const blocksProvider = splitLines(domains ?? '').some(domain =>
+  const blocksProvider = splitNormalizedValues(domains ?? '').some(domain =>
     isHostnameInZone(PROVIDER_API_HOSTNAME, domain),
   );
   return [

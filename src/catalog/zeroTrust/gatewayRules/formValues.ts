@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../../containers';
-import { splitLines } from '../../../core/access/pastedValues';
+import { splitNormalizedValues } from '../../../core/access/pastedValues';
 import { MAX_EXPRESSION_LENGTH } from '../../../core/expression/expressionNode';
 import {
   buildDomainCondition,
@@ -19,7 +19,7 @@ export const ruleFormSchema = z.object({
   domains: createValueListSchema(normalizeDomain, t('form.expectedDomain'))
     .min(1, t('form.missingDomain'))
     .refine(
-      text => buildDomainCondition(splitLines(text)).length <= MAX_EXPRESSION_LENGTH,
+      text => buildDomainCondition(splitNormalizedValues(text)).length <= MAX_EXPRESSION_LENGTH,
       t('form.tooManyDomains'),
     )
     .nullable(),
@@ -59,6 +59,6 @@ export function toRuleInput(
     ...fields,
     enabled: isEnabled,
     filters: current?.filters ?? ['dns'],
-    traffic: keepsTraffic ? current?.traffic : buildDomainCondition(splitLines(domains)),
+    traffic: keepsTraffic ? current?.traffic : buildDomainCondition(splitNormalizedValues(domains)),
   };
 }

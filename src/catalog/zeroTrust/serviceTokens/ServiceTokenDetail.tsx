@@ -1,23 +1,12 @@
 import KeySquare from 'lucide-react-native/icons/key-square';
 import type { ReactElement } from 'react';
 
-import {
-  Card,
-  HStack,
-  Meter,
-  ResourceHeading,
-  RowGroup,
-  Section,
-  Text,
-  ValueRow,
-  VStack,
-} from '../../../components';
+import { ResourceHeading, RowGroup, Section, Text, ValueRow } from '../../../components';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { useCopyToClipboard, useProviderQuery, useScreenTitle } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { formatDate } from '../../../i18n/format';
-import type { ServiceToken } from '../../../services/provider/serviceTokens';
-import { definePage, ResourceDetail, useOpenPage } from '../../shared';
+import { definePage, ExpiryCard, ResourceDetail, useOpenPage } from '../../shared';
 import { formatAccessDuration } from '../durations';
 import {
   describeTokenStatus,
@@ -31,22 +20,6 @@ import { serviceTokenFormPage } from './ServiceTokenForm';
 
 const t = getTranslator('serviceTokens');
 const tCommon = getTranslator('common');
-
-function ExpiryCard({ token }: { token: ServiceToken }): ReactElement {
-  return (
-    <Card accessible>
-      <VStack gap="sm">
-        <HStack justify="space-between" rowGap="none" canWrap>
-          <Text isStrong>{formatExpiry(token)}</Text>
-          <Text variant="secondary" color="textMuted">
-            {formatDate(token.expires_at)}
-          </Text>
-        </HStack>
-        <Meter ratio={getRemainingRatio(token)} tone={describeTokenStatus(token).tone} />
-      </VStack>
-    </Card>
-  );
-}
 
 function ServiceTokenDetail({
   scope,
@@ -79,7 +52,15 @@ function ServiceTokenDetail({
             caption={formatLastUse(token)}
             explanation={describeTokenStatus(token).explanation}
           />
-          {Boolean(token.expires_at) && <ExpiryCard token={token} />}
+          {Boolean(token.expires_at) && (
+            <ExpiryCard
+              expiresAt={token.expires_at}
+              remainingRatio={getRemainingRatio(token)}
+              tone={describeTokenStatus(token).tone}
+            >
+              <Text isStrong>{formatExpiry(token)}</Text>
+            </ExpiryCard>
+          )}
           <Section title={tCommon('details')}>
             <RowGroup>
               <ValueRow

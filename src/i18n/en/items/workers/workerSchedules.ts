@@ -52,8 +52,6 @@ export const workerSchedules = {
     timeQuestion: 'When exactly?',
     timeHint: 'Times are in UTC, which has no daylight saving.',
     interval: 'Every',
-    hour: 'Hour',
-    minute: 'Minute',
     minutePastHour: 'Minutes past the hour',
     days: 'Days',
     dayPresets: { everyDay: 'Every day', weekdays: 'Weekdays', chosen: 'Pick days' },

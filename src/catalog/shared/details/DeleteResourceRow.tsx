@@ -1,8 +1,8 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
-import type { ChangeConfirmation } from '../../containers';
-import { useAppNavigation } from '../../hooks';
+import type { ChangeConfirmation } from '../../../containers';
+import { useAppNavigation } from '../../../hooks';
 import { ConfirmationRow } from './ConfirmationRow';
 
 interface DeleteResourceRowProps extends Omit<

@@ -1,5 +1,5 @@
-import { getTranslator } from '../../i18n';
-import type { Tone } from '../../theme';
+import { getTranslator } from '../../../i18n';
+import type { Tone } from '../../../theme';
 
 const t = getTranslator('common');
 

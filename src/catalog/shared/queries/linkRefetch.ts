@@ -1,4 +1,4 @@
-import type { QueryResult } from '../../hooks';
+import type { QueryResult } from '../../../hooks';
 
 /** Returns `query` with a `refetch` that repeats `otherQueries` too. */
 export function linkRefetch<Data>(

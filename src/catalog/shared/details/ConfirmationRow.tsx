@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ChangeRow, useConfirmChange, type ChangeConfirmation } from '../../containers';
+import { ChangeRow, useConfirmChange, type ChangeConfirmation } from '../../../containers';
 
 interface ConfirmationRowProps {
   confirmation: ChangeConfirmation;

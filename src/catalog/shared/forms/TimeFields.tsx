@@ -5,7 +5,7 @@ import { HStack, VStack, type Option } from '../../../components';
 import { FormSelect } from '../../../containers';
 import { getTranslator } from '../../../i18n';
 
-const t = getTranslator('workerSchedules');
+const t = getTranslator('common');
 
 export function formatTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -35,18 +35,13 @@ export function TimeFields<Values extends FieldValues>({
   return (
     <HStack gap="md" align="flex-start">
       <VStack isFlexible>
-        <FormSelect
-          control={control}
-          name={hourName}
-          label={t('form.hour')}
-          options={HOUR_OPTIONS}
-        />
+        <FormSelect control={control} name={hourName} label={t('hour')} options={HOUR_OPTIONS} />
       </VStack>
       <VStack isFlexible>
         <FormSelect
           control={control}
           name={minuteName}
-          label={t('form.minute')}
+          label={t('minute')}
           options={MINUTE_OPTIONS}
         />
       </VStack>

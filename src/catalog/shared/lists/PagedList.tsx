@@ -12,8 +12,9 @@ import { useRefresh } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { describeError } from '../../../i18n/describeError';
 import { formatNumber } from '../../../i18n/format';
-import { ScopeBar, type MainAction } from '../../shared';
-import type { PagedQueryResult } from './usePagedQuery';
+import type { PagedQueryResult } from '../queries/usePagedQuery';
+import { ScopeBar } from '../ScopeBar';
+import type { MainAction } from './ResourceList';
 
 const t = getTranslator('pagedList');
 const tCommon = getTranslator('common');

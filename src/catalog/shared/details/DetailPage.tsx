@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { ProviderScope } from '../../../core/scope/providerScope';
 import { useScreenTitle, type QueryResult } from '../../../hooks';
-import { ResourceDetail, type MainAction } from '../../shared';
+import type { MainAction } from '../lists/ResourceList';
+import { ResourceDetail } from './ResourceDetail';
 
 interface DetailPageProps {
   title: string;

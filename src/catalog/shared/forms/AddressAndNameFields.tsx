@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { FormTextField } from '../../containers';
-import { getTranslator } from '../../i18n';
+import { FormTextField } from '../../../containers';
+import { getTranslator } from '../../../i18n';
 
 const t = getTranslator('common');
 

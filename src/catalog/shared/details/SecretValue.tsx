@@ -3,9 +3,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 
-import { IconButton, ListRow } from '../../components';
-import { useCopyToClipboard } from '../../hooks';
-import { getTranslator } from '../../i18n';
+import { IconButton, ListRow } from '../../../components';
+import { useCopyToClipboard } from '../../../hooks';
+import { getTranslator } from '../../../i18n';
 
 const t = getTranslator('common');
 

@@ -1,19 +1,8 @@
 import type { ReactElement } from 'react';
 
-import {
-  Banner,
-  Card,
-  ListSkeleton,
-  RowGroup,
-  Section,
-  Text,
-  type TextButtonProps,
-} from '../../components';
-import type { QueryResult } from '../../hooks';
-import { getTranslator } from '../../i18n';
-import { describeError } from '../../i18n/describeError';
-
-const t = getTranslator('common');
+import { Card, RowGroup, Section, Text, type TextButtonProps } from '../../../components';
+import type { QueryResult } from '../../../hooks';
+import { SectionFallback } from './SectionFallback';
 
 interface RelatedSectionProps<Data> {
   title: string;
@@ -46,16 +35,7 @@ export function RelatedSection<Data>({
           </Text>
         </Card>
       )}
-      {rows === undefined &&
-        (query.error ? (
-          <Banner
-            tone="warning"
-            message={describeError(query.error, query.permission).title}
-            action={{ label: t('retry'), onPress: () => void query.refetch() }}
-          />
-        ) : (
-          <ListSkeleton rowCount={2} />
-        ))}
+      <SectionFallback query={query} />
     </Section>
   );
 }

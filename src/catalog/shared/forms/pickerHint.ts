@@ -1,6 +1,6 @@
-import type { QueryResult } from '../../hooks';
-import { getTranslator } from '../../i18n';
-import { formatError, formatNeededPermission } from '../../i18n/describeError';
+import type { QueryResult } from '../../../hooks';
+import { getTranslator } from '../../../i18n';
+import { formatError, formatNeededPermission } from '../../../i18n/describeError';
 
 const t = getTranslator('common');
 

@@ -12,19 +12,19 @@ import {
   VStack,
   type ListScreenProps,
   type MessageStateProps,
-} from '../../components';
+} from '../../../components';
 import {
   MissingPermissionNotice,
   QueryFallback,
   ScopedChangeButton,
   StatusBanners,
   type ScopedChangeButtonProps,
-} from '../../containers';
-import type { ProviderScope } from '../../core/scope/providerScope';
-import { filterBySearchText } from '../../core/text/search';
-import { useRefresh, type QueryResult } from '../../hooks';
-import { getTranslator } from '../../i18n';
-import { ScopeBar } from './ScopeBar';
+} from '../../../containers';
+import type { ProviderScope } from '../../../core/scope/providerScope';
+import { filterBySearchText } from '../../../core/text/search';
+import { useRefresh, type QueryResult } from '../../../hooks';
+import { getTranslator } from '../../../i18n';
+import { ScopeBar } from '../ScopeBar';
 import type { SortOrder } from './sortOrders';
 
 const t = getTranslator('common');

@@ -1,18 +1,18 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { Banner, DetailSkeleton, Screen } from '../../components';
+import { Banner, DetailSkeleton, Screen } from '../../../components';
 import {
   ErrorState,
   MissingPermissionNotice,
   QueryFallback,
   ScopedChangeButton,
   StatusBanners,
-} from '../../containers';
-import type { ProviderScope } from '../../core/scope/providerScope';
-import { useRefresh, type QueryResult } from '../../hooks';
-import { getTranslator } from '../../i18n';
-import type { MainAction } from './ResourceList';
-import { ScopeBar, useIsFirstItemScreen } from './ScopeBar';
+} from '../../../containers';
+import type { ProviderScope } from '../../../core/scope/providerScope';
+import { useRefresh, type QueryResult } from '../../../hooks';
+import { getTranslator } from '../../../i18n';
+import type { MainAction } from '../lists/ResourceList';
+import { ScopeBar, useIsFirstItemScreen } from '../ScopeBar';
 
 const t = getTranslator('errors');
 
