@@ -1,8 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { ACCOUNT_IDS } from '../../dev/server/fixtureIds';
 import { executeChange } from '../../src/store/changes/executeChange';
-import { fill, press } from './interactions';
 import { createSession } from './testStore';
 
 export const ACCOUNT_PATH = `/accounts/${ACCOUNT_IDS.studio}`;
@@ -10,21 +7,6 @@ export const ACCOUNT_PATH = `/accounts/${ACCOUNT_IDS.studio}`;
 /** Returns the fake provider's own object, so that a test can change it remotely. */
 export function findFixture(provider, collection, name: string) {
   return collection.get(provider.state, ACCOUNT_IDS.studio).find(fixture => fixture.name === name);
-}
-
-export async function submitForm(submitLabel: string) {
-  await press('Review');
-  await screen.findByRole('heading', { name: /^Review/ });
-  await press(submitLabel);
-}
-
-export async function confirmAction(label: string, expectedTitle: string, typedName?: string) {
-  await press(label);
-  await screen.findByText(expectedTitle);
-  if (typedName !== undefined) {
-    await fill(`Type ${typedName} to confirm`, typedName);
-  }
-  await press(label);
 }
 
 /** Sends the change that `buildChange` returns for the account's scope, without rendering. */

@@ -1,4 +1,5 @@
 import { TEST_TOKENS } from '../../dev/server/testTokens';
+import { resumeAfter } from '../support/device';
 import { defineScreenshots } from '../support/screenshots';
 
 async function openDashboard(app, scenario) {
@@ -9,13 +10,6 @@ async function openDashboard(app, scenario) {
 async function openZoneList(app, scenario = 'agency') {
   await app.launch(scenario);
   await app.press('Zones', 'tab');
-}
-
-async function resumeApp(app) {
-  await app.page.evaluate(() => {
-    window.preview.services.appLifecycle.status.set('background');
-    window.preview.services.appLifecycle.status.set('active');
-  });
 }
 
 defineScreenshots('connect', {
@@ -39,7 +33,7 @@ defineScreenshots('connect', {
   async 'replace-token'(app) {
     await openDashboard(app, 'default');
     app.provider.injectFault({ type: 'invalidToken' });
-    await resumeApp(app);
+    await resumeAfter(app, 1000);
     await app.press('Re-enter token');
   },
 });
@@ -64,13 +58,13 @@ defineScreenshots('dashboard', {
   async 'invalid-token'(app) {
     await openDashboard(app, 'default');
     app.provider.injectFault({ type: 'invalidToken' });
-    await resumeApp(app);
+    await resumeAfter(app, 1000);
     await app.getText('Re-enter token').waitFor();
   },
   async 'rate-limited'(app) {
     await openDashboard(app, 'default');
     app.provider.injectFault({ type: 'rateLimited' });
-    await resumeApp(app);
+    await resumeAfter(app, 1000);
     await app.getText(/^Retry \d of 3/).waitFor();
   },
 });

@@ -1,5 +1,5 @@
 import { defineScreenshots } from '../support/screenshots';
-import { createProductState } from '../support/workspaceStates';
+import { createProductState } from '../support/steps';
 
 const KEYS = 'KV keys and values';
 const KEY_STEPS = [/^site-config/, /^banner:spring-sale/];

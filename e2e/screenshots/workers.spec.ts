@@ -1,5 +1,5 @@
 import { defineScreenshots } from '../support/screenshots';
-import { createProductState } from '../support/workspaceStates';
+import { createProductState } from '../support/steps';
 
 const WORKER = /^booking-api/;
 const DEPLOYMENTS = 'Deployments and rollback';

@@ -1,6 +1,6 @@
 import type { AppDriver } from './fixtures';
 
-export function setPromptResult({ page }: AppDriver, result: 'success' | 'cancelled' | 'failed') {
+function setPromptResult({ page }: AppDriver, result: 'success' | 'cancelled' | 'failed') {
   return page.evaluate(value => window.preview.services.biometrics.promptResult.set(value), result);
 }
 

@@ -33,3 +33,12 @@ export function waitForText(text: string | RegExp): Step {
 export function scrollToText(text: string): Step {
   return app => app.getText(text).scrollIntoViewIfNeeded();
 }
+
+/** Returns a state that opens a product, runs `steps` and waits for `expectedText`. */
+export function createProductState(
+  title: string,
+  steps: (Step | string | RegExp)[],
+  expectedText: string | RegExp,
+): Step {
+  return chainSteps(launchProduct(title), ...steps, waitForText(expectedText));
+}

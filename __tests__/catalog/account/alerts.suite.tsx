@@ -8,7 +8,7 @@ import { getWriteRequests } from '../../../dev/server/writeRequests';
 import { skipContractCheck } from '../../support/fakeProvider';
 import { fill, press, select } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { confirmAction, submitForm, toggleOption } from './submission';
+import { completeAction, completeForm, toggleOption } from './submission';
 
 const POLICIES_PATH = `/accounts/${ACCOUNT_IDS.studio}/alerting/v3/policies`;
 const POLICY_PATH = `${POLICIES_PATH}/${deriveId('alertPolicy', 'Server errors')}`;
@@ -33,7 +33,7 @@ export function describeAlerts(provider: FakeProvider) {
     await toggleOption('Domains', 'example.com');
     await press('Next');
     await fill('Email addresses', 'ops@example.com; Admin <admin@example.com>');
-    await submitForm('Save alert', 'Alert saved');
+    await completeForm('Save alert', 'Alert saved');
 
     expect(getWriteRequests(provider)).toEqual([
       {
@@ -69,7 +69,7 @@ export function describeAlerts(provider: FakeProvider) {
     await press('Edit alert');
     await press('Next');
     await fill('Name', 'Origin errors');
-    await submitForm('Save alert', 'Alert saved');
+    await completeForm('Save alert', 'Alert saved');
 
     expect(getWriteRequests(provider)).toEqual([
       {
@@ -93,7 +93,7 @@ export function describeAlerts(provider: FakeProvider) {
     await press(/Server errors/);
     await screen.findByText(/4.2% of requests/);
 
-    await confirmAction(label, successMessage);
+    await completeAction(label, successMessage);
 
     expect(getWriteRequests(provider)).toEqual([expectedRequest]);
   });

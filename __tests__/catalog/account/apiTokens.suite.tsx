@@ -10,7 +10,7 @@ import { skipContractCheck } from '../../support/fakeProvider';
 import { press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
 import { createSession } from '../../support/testStore';
-import { confirmAction } from './submission';
+import { completeAction } from './submission';
 
 const OWNERS = [
   { itemKey: 'user-api-tokens', ownerId: USER_ID, listPath: '/user/tokens', tokenName: 'default' },
@@ -35,7 +35,7 @@ export function describeApiTokens(provider: FakeProvider) {
       const { token, path } = await openToken();
       token.condition = { request_ip: { not_in: ['192.0.2.0/24'] } };
 
-      await confirmAction('Disable token', 'Token disabled');
+      await completeAction('Disable token', 'Token disabled');
 
       const { name, policies, condition, not_before, expires_on } = token;
       expect(getWriteRequests(provider)).toEqual([
@@ -50,7 +50,7 @@ export function describeApiTokens(provider: FakeProvider) {
     test('shows a rotated secret masked and once, and never stores it', async () => {
       const { path, store } = await openToken();
 
-      await confirmAction('Rotate secret', 'Secret rotated');
+      await completeAction('Rotate secret', 'Secret rotated');
 
       const secret = provider.requests.find(({ method }) => method === 'PUT').responseBody.result;
       expect(getWriteRequests(provider)).toEqual([{ method: 'PUT', path: `${path}/value` }]);
@@ -65,7 +65,7 @@ export function describeApiTokens(provider: FakeProvider) {
     test('deletes a token', async () => {
       const { path } = await openToken();
 
-      await confirmAction('Delete token', 'Token deleted');
+      await completeAction('Delete token', 'Token deleted');
 
       expect(getWriteRequests(provider)).toEqual([{ method: 'DELETE', path }]);
     });

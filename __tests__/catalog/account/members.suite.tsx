@@ -11,7 +11,7 @@ import { getWriteRequests } from '../../../dev/server/writeRequests';
 import { skipContractCheck } from '../../support/fakeProvider';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { submitForm, toggleOption } from './submission';
+import { completeForm, toggleOption } from './submission';
 
 const MEMBERS_PATH = `/accounts/${ACCOUNT_IDS.studio}/members`;
 
@@ -31,7 +31,7 @@ export function describeMembers(provider: FakeProvider) {
     await press('Next');
     await toggleOption('Roles', 'DNS');
     await toggleOption('Applies to', 'example.com');
-    await submitForm('Send invitation', 'Invitation sent');
+    await completeForm('Send invitation', 'Invitation sent');
 
     expect(getWriteRequests(provider)).toEqual([
       {
@@ -52,7 +52,7 @@ export function describeMembers(provider: FakeProvider) {
     await press(/contractor@example.net/);
     await press(/^DNS/);
     await toggleOption('Roles', 'Cache Purge');
-    await submitForm('Save access', 'Access saved');
+    await completeForm('Save access', 'Access saved');
 
     expect(getWriteRequests(provider)).toEqual([
       {

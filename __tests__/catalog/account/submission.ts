@@ -1,19 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import { submitForm } from '../../support/changeInteractions';
 import { press, waitForSheetToClose } from '../../support/interactions';
 
 /** Presses an action, then the dialog's button of the same `label`. */
-export async function confirmAction(label: string, successMessage: string) {
+export async function completeAction(label: string, successMessage: string) {
   await press(label);
   await screen.findByRole('button', { name: 'Cancel' });
   await press(label);
   await screen.findByText(successMessage);
 }
 
-export async function submitForm(label: string, successMessage: string) {
-  await press('Review');
-  await screen.findByRole('heading', { name: /^Review/ });
-  await press(label);
+export async function completeForm(label: string, successMessage: string) {
+  await submitForm(label);
   await screen.findByText(successMessage);
 }
 

@@ -8,7 +8,7 @@ import { getWriteRequests } from '../../../dev/server/writeRequests';
 import { skipContractCheck } from '../../support/fakeProvider';
 import { press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { confirmAction } from '../account/submission';
+import { completeAction } from '../account/submission';
 
 const ZONE_PATH = `/zones/${ZONE_IDS.exampleCom}`;
 
@@ -16,7 +16,7 @@ export function describeDomainSecurity(provider: FakeProvider) {
   test('shows copyable registrar values after turning on DNSSEC', async () => {
     await renderWorkspaceItem(provider, 'dnssec');
 
-    await confirmAction('Turn on DNSSEC', 'The DS record is ready');
+    await completeAction('Turn on DNSSEC', 'The DS record is ready');
 
     expect(await screen.findByRole('button', { name: 'Copy Key tag, 2371' })).toBeOnTheScreen();
     expect(getWriteRequests(provider)).toEqual([

@@ -11,7 +11,7 @@ import { skipContractCheck } from '../../support/fakeProvider';
 import { fill, press, select, waitForSheetToClose } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
 import { createSession } from '../../support/testStore';
-import { confirmAction, submitForm } from '../account/submission';
+import { completeAction, completeForm } from '../account/submission';
 
 const RULES_PATH = `/zones/${ZONE_IDS.exampleCom}/email/routing/rules`;
 const FORWARD_ACTIONS = [{ type: 'forward', value: ['team@inbox.example'] }];
@@ -31,7 +31,7 @@ export function describeEmailRouting(provider: FakeProvider) {
     expect(await screen.findByRole('radio', { name: 'press@inbox.example' })).toBeDisabled();
     await press('team@inbox.example', 'radio');
     await waitForSheetToClose();
-    await submitForm('Save address', 'Address saved');
+    await completeForm('Save address', 'Address saved');
 
     expect(getWriteRequests(provider)).toEqual([
       {
@@ -54,7 +54,7 @@ export function describeEmailRouting(provider: FakeProvider) {
     await press('Edit address');
     await press('Next');
     await press('Use this rule', 'switch');
-    await submitForm('Save address', 'Address saved');
+    await completeForm('Save address', 'Address saved');
 
     expect(getWriteRequests(provider)).toEqual([
       {
@@ -83,7 +83,7 @@ export function describeEmailRouting(provider: FakeProvider) {
     await press('Use this rule', 'switch');
     await press('Forward', 'radio');
     await select('Inbox', 'team@inbox.example');
-    await submitForm('Save address', 'Address saved');
+    await completeForm('Save address', 'Address saved');
 
     expect(getWriteRequests(provider)).toEqual([
       {
@@ -98,7 +98,7 @@ export function describeEmailRouting(provider: FakeProvider) {
     await renderWorkspaceItem(provider, 'email-routing');
 
     await press(/jobs@example.com/);
-    await confirmAction('Delete address', 'Address deleted');
+    await completeAction('Delete address', 'Address deleted');
 
     expect(getWriteRequests(provider)).toEqual([{ method: 'DELETE', path: getRulePath('jobs') }]);
   });
@@ -109,7 +109,7 @@ export function describeEmailRouting(provider: FakeProvider) {
     await press(/Inboxes/);
     await press('Add inbox');
     await fill('Email address', ' mailto:legal@inbox.example ');
-    await submitForm('Send link', 'Verification link sent');
+    await completeForm('Send link', 'Verification link sent');
 
     expect(getWriteRequests(provider)).toEqual([
       {

@@ -7,7 +7,7 @@ import { getWriteRequests } from '../../../dev/server/writeRequests';
 import { selectZone } from '../../../src/store/zones/zoneSelectors';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { confirmAction, submitForm } from '../account/submission';
+import { completeAction, completeForm } from '../account/submission';
 
 const ZONE_PATH = `/zones/${ZONE_IDS.exampleCom}`;
 
@@ -17,12 +17,12 @@ export function describeZones(provider: FakeProvider) {
 
     await press('Add domain');
     await fill('Domain', 'https://www.Bücher.example/shop');
-    await submitForm('Add domain', 'Domain added');
+    await completeForm('Add domain', 'Domain added');
     await screen.findByText(/Add the records first/);
     await press('Scan for records');
     await press(/^CNAME/, 'switch');
     await press(/^TXT/, 'switch');
-    await confirmAction('Add 2 records', 'Records added');
+    await completeAction('Add 2 records', 'Records added');
     await press('Check name servers now');
     await screen.findByText(/Cloudflare is checking/);
 
@@ -63,8 +63,8 @@ export function describeZones(provider: FakeProvider) {
   test('pauses and resumes with only the paused property', async () => {
     await renderWorkspaceItem(provider, 'zone-lifecycle');
 
-    await confirmAction('Pause Cloudflare', 'Cloudflare paused');
-    await confirmAction('Resume Cloudflare', 'Cloudflare resumed');
+    await completeAction('Pause Cloudflare', 'Cloudflare paused');
+    await completeAction('Resume Cloudflare', 'Cloudflare resumed');
 
     expect(getWriteRequests(provider)).toEqual(
       [true, false].map(paused => ({ method: 'PATCH', path: ZONE_PATH, body: { paused } })),

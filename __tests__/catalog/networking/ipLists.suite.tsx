@@ -5,7 +5,8 @@ import { deriveId } from '../../../dev/server/state/ids';
 import { getWriteRequests } from '../../support/fakeProvider';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../../support/accountItems';
+import { ACCOUNT_PATH, findFixture } from '../../support/accountItems';
+import { confirmAction, submitForm } from '../../support/changeInteractions';
 
 const LISTS_PATH = `${ACCOUNT_PATH}/rules/lists`;
 

@@ -7,7 +7,8 @@ import {
 import { getWriteRequests } from '../../support/fakeProvider';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, submitForm } from '../../support/accountItems';
+import { ACCOUNT_PATH } from '../../support/accountItems';
+import { confirmAction, submitForm } from '../../support/changeInteractions';
 
 export function describePrivateNetworks(provider) {
   async function addRoute(network) {

@@ -5,7 +5,8 @@ import { TUNNEL_IDS, tunnels } from '../../../dev/server/routes/networking/tunne
 import { getWriteRequests, skipContractCheck } from '../../support/fakeProvider';
 import { fill, press, select } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../../support/accountItems';
+import { ACCOUNT_PATH, findFixture } from '../../support/accountItems';
+import { confirmAction, submitForm } from '../../support/changeInteractions';
 
 const TUNNELS_PATH = `${ACCOUNT_PATH}/cfd_tunnel`;
 const CONFIGURATION_PATH = `${TUNNELS_PATH}/${TUNNEL_IDS.office}/configurations`;

@@ -9,7 +9,8 @@ import {
 import { getWriteRequests, skipContractCheck } from '../../support/fakeProvider';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../../support/accountItems';
+import { ACCOUNT_PATH, findFixture } from '../../support/accountItems';
+import { confirmAction, submitForm } from '../../support/changeInteractions';
 
 const ACCESS_PATH = `${ACCOUNT_PATH}/access`;
 

@@ -4,7 +4,8 @@ import { gatewayRules } from '../../../dev/server/routes/zeroTrust/gatewayRuleFi
 import { getWriteRequests } from '../../support/fakeProvider';
 import { fill, press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../../support/accountItems';
+import { ACCOUNT_PATH, findFixture } from '../../support/accountItems';
+import { confirmAction, submitForm } from '../../support/changeInteractions';
 
 const RULES_PATH = `${ACCOUNT_PATH}/gateway/rules`;
 

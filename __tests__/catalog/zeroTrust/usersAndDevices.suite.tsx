@@ -6,7 +6,8 @@ import { deriveUuid } from '../../../dev/server/state/ids';
 import { getWriteRequests } from '../../support/fakeProvider';
 import { press } from '../../support/interactions';
 import { renderWorkspaceItem } from '../../support/render';
-import { ACCOUNT_PATH, confirmAction, findFixture, submitForm } from '../../support/accountItems';
+import { ACCOUNT_PATH, findFixture } from '../../support/accountItems';
+import { confirmAction, submitForm } from '../../support/changeInteractions';
 
 export function describeUsersAndDevices(provider) {
   describe('access-users', () => {

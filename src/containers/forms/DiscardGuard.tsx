@@ -9,8 +9,8 @@ const t = getTranslator('forms');
 
 interface DiscardGuardProps {
   isActive: boolean;
-  /** Keeps the screen without asking: closing it would not cancel the request, only lose its result. */
-  isSending?: boolean;
+  /** Keeps the screen without asking, while closing it would lose the result of a request. */
+  isRemovalBlocked?: boolean;
   /** Replaces the question about discarding edits. */
   confirmation?: Confirmation;
 }
@@ -18,14 +18,14 @@ interface DiscardGuardProps {
 /** While `isActive`, asks before its screen is removed by Cancel, the back button or a link. */
 export function DiscardGuard({
   isActive,
-  isSending = false,
+  isRemovalBlocked = false,
   confirmation,
 }: DiscardGuardProps): ReactElement {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const confirmedAction = useRef<NavigationAction>(null);
-  usePreventRemove(isActive || isSending, ({ data }) => {
-    if (!isSending) {
+  usePreventRemove(isActive || isRemovalBlocked, ({ data }) => {
+    if (!isRemovalBlocked) {
       setBlockedAction(data.action);
     }
   });

@@ -51,13 +51,18 @@ export function GuidedForm<Values extends FieldValues, Result>(
   const submission = useFormSubmission<Values, Result>(props);
   const [stepIndex, setStepIndex] = useState(0);
   const [reviewedValues, setReviewedValues] = useState<Values | null>(null);
+  const [isResultDismissed, setIsResultDismissed] = useState(false);
 
   const { state } = submission;
   const hasSucceeded = state.status === 'succeeded';
   const values = form.watch();
   const steps = props.steps.filter(step => step.isRelevant?.(values) ?? true);
   const currentStep = steps[stepIndex];
-  useCloseOnSuccess(hasSucceeded && renderResult === undefined, successMessage);
+  const hasResultPage = hasSucceeded && renderResult !== undefined;
+  useCloseOnSuccess(
+    hasResultPage ? isResultDismissed : hasSucceeded,
+    hasResultPage ? undefined : successMessage,
+  );
   useAnnouncement(reviewedValues ? t('reviewTitle') : currentStep?.question);
 
   /** Opens the step that has `fieldName`, and returns whether there is one. */
@@ -101,6 +106,8 @@ export function GuidedForm<Values extends FieldValues, Result>(
         : undefined;
     if (failure && location && openStepOfField(location.fieldName)) {
       submission.reset();
+      // The field can be scrolled out of view, or hidden by another answer.
+      showToast(describeError(failure.error).title, 'failure');
       form.setError(location.fieldName, {
         message: location.message ?? describeError(failure.error).message,
       });
@@ -110,7 +117,9 @@ export function GuidedForm<Values extends FieldValues, Result>(
   function renderPage(): ReactElement | undefined {
     if (state.status === 'succeeded' && renderResult) {
       return (
-        <Screen footer={<Button label={tCommon('done')} onPress={() => navigation.goBack()} />}>
+        <Screen
+          footer={<Button label={tCommon('done')} onPress={() => setIsResultDismissed(true)} />}
+        >
           <Banner isAlert tone="success" message={successMessage} />
           {renderResult(state.result)}
         </Screen>
@@ -177,7 +186,6 @@ export function GuidedForm<Values extends FieldValues, Result>(
     stepIndex: reviewedValues ? steps.length : stepIndex,
     stepCount: steps.length + 1,
   };
-  const hasResultPage = hasSucceeded && renderResult !== undefined;
   const hasProgress = steps.length > 1 && !hasResultPage;
   return (
     <ModalFrame
@@ -188,12 +196,13 @@ export function GuidedForm<Values extends FieldValues, Result>(
           : undefined
       }
       closeLabel={hasResultPage ? tCommon('close') : undefined}
-      onClose={() => navigation.goBack()}
+      onClose={() => (hasResultPage ? setIsResultDismissed(true) : navigation.goBack())}
     >
       {hasProgress && <StepProgress {...progress} />}
       <FormProvider {...form}>{renderPage()}</FormProvider>
       <DiscardGuard
-        isSending={state.status === 'sending'}
+        // A result page can hold a secret that is shown only once.
+        isRemovalBlocked={state.status === 'sending' || (hasResultPage && !isResultDismissed)}
         isActive={!hasSucceeded && getChangedKeys(submission.baseValues, values).length > 0}
       />
     </ModalFrame>

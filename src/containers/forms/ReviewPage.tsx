@@ -25,6 +25,7 @@ import { ScopedChangeButton } from '../changes/ChangeControls';
 import { ChangeErrorBanner } from '../changes/ChangeErrorBanner';
 import { MissingPermissionNotice } from '../changes/MissingPermissionNotice';
 import { StatusBanners } from '../states/StatusBanners';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FormFooter } from './FormFooter';
 import type { GuidedFormProps } from './guidedFormTypes';
 import type { FormSubmission } from './useFormSubmission';
@@ -98,6 +99,7 @@ export function ReviewPage<Values extends FieldValues, Result>({
         isLoading={isBusy}
         onPress={onSubmit}
       />
+      <DoubleTapGuard />
     </FormFooter>
   );
 

@@ -13,7 +13,7 @@ export interface FormConflict<Values> extends MergeResult<Values> {
   remoteValues: Values;
 }
 
-export type SubmissionState<Values, Result> =
+type SubmissionState<Values, Result> =
   | { status: 'idle' | 'sending' }
   | { status: 'failed'; error: ProviderError; permission: Permission }
   | { status: 'conflict'; conflict: FormConflict<Values> }

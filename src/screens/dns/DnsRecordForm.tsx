@@ -153,7 +153,10 @@ export function DnsRecordForm(props: DnsRecordFormProps): ReactElement {
   return (
     <FormProvider {...form}>
       {renderPage()}
-      <DiscardGuard isActive={hasEdits && !hasSucceeded} isSending={state.status === 'sending'} />
+      <DiscardGuard
+        isActive={hasEdits && !hasSucceeded}
+        isRemovalBlocked={state.status === 'sending'}
+      />
     </FormProvider>
   );
 }

@@ -149,7 +149,7 @@ export function TargetInput({
 const useStyles = createThemedStyles(colors => ({
   focused: { borderColor: colors.accent },
   header: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.md },
   // The header is as tall as a touch target, which leaves space below its label.
   explanation: { marginTop: -spacing.md, paddingHorizontal: spacing.card, pointerEvents: 'none' },
   input: {

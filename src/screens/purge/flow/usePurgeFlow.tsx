@@ -9,7 +9,7 @@ import { ConfirmPurgeDialog } from './ConfirmPurgeDialog';
 import { AcceptedPurgeFooter, PurgeResultSheet, RecentPurgeFooter } from './PurgeResultSheet';
 import { StaleCausesSheet } from './StaleCausesSheet';
 
-export type PurgeStep = { zone: Zone } & (
+type PurgeStep = { zone: Zone } & (
   | { type: 'confirm'; request: PurgeRequest; onAccepted?: () => void }
   | { type: 'accepted'; attempt: PurgeAttempt }
   | { type: 'recent'; attempt: PurgeAttempt; onEdit: () => void }
