@@ -24,6 +24,10 @@ export const UNAUTHORIZED_RESOURCE = {
   code: 9109,
   message: 'Unauthorized to access requested resource',
 };
+export const ACCESS_NOT_ENABLED = {
+  code: 9999,
+  message: 'access.api.error.not_enabled: Access is not enabled.',
+};
 export const INVALID_IDENTIFIER = {
   code: 7003,
   message: 'Could not route to the resource, perhaps your object identifier is invalid?',

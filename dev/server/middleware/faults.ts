@@ -5,7 +5,7 @@ import type { MiddlewareHandler } from 'hono';
 
 import type { Fault, FaultType } from '../faultTypes';
 import type { LoggedRequest, ProviderContext, ProviderEnv } from '../http/context';
-import { ApiError, AUTHENTICATION_ERROR } from '../http/errors';
+import { ACCESS_NOT_ENABLED, ApiError, AUTHENTICATION_ERROR } from '../http/errors';
 import type { ProviderControls } from '../providerControls';
 import { PURGE_INCOMPLETE } from '../routes/core/purge';
 import { createInvalidTokenError, isVerificationPath } from './authentication';
@@ -57,10 +57,7 @@ function createNotEnabledError(path: string): ApiError {
         code: 10042,
         message: 'Please enable R2 through the Cloudflare Dashboard.',
       })
-    : new ApiError(403, {
-        code: 9999,
-        message: 'access.api.error.not_enabled: Access is not enabled.',
-      });
+    : new ApiError(403, ACCESS_NOT_ENABLED);
 }
 
 async function waitUntilClosed(socket: Socket): Promise<void> {

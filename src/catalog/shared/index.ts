@@ -17,6 +17,7 @@ export * from './forms/TimeFields';
 export * from './lists/ListHeading';
 export * from './lists/PagedList';
 export * from './lists/ResourceList';
+export * from './lists/RuleCardFrame';
 export * from './lists/sortOrders';
 export * from './queries/linkRefetch';
 export * from './queries/useDetailQuery';

@@ -1,10 +1,16 @@
 import type { Status } from '../../components';
-import { formatUnknownValue } from '../../i18n/format';
+import { formatOnOff, formatUnknownValue } from '../../i18n/format';
 import type { Tone } from '../../theme';
 
 export interface StatusDescription extends Status {
   /** What the status means and what to do. Absent for a status that the app does not know. */
   explanation?: string;
+}
+
+export type ExplainedStatus = Status & { explanation: string };
+
+export function describeOnOffStatus(isOn: boolean | null | undefined): Status {
+  return { label: formatOnOff(isOn), tone: isOn ? 'success' : 'neutral' };
 }
 
 /** Returns a function that describes a provider's status value, including one that `tones` lacks. */

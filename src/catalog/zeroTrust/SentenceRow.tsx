@@ -1,55 +1,28 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
-import {
-  Badge,
-  EmphasizedText,
-  HStack,
-  Icon,
-  Text,
-  Touchable,
-  type Status,
-} from '../../components';
-import { spacing } from '../../theme';
+import { EmphasizedText, Icon } from '../../components';
+import { RuleCardFrame, type RuleCardFrameProps } from '../shared';
 
 export interface Sentence {
   sentence: string;
   emphasis: string[];
 }
 
-interface SentenceRowProps extends Sentence {
-  /** The one-based position in an ordered list. */
-  position?: number;
-  title: string;
-  status: Status;
-  onPress?: () => void;
-}
+type SentenceRowProps = Sentence & Omit<RuleCardFrameProps, 'headerAccessory'>;
 
 /** A policy or rule, read as a sentence. `children` form its last line. */
 export function SentenceRow({
-  position,
-  title,
-  status,
   sentence,
   emphasis,
-  onPress,
   children,
-}: PropsWithChildren<SentenceRowProps>): ReactElement {
+  ...frameProps
+}: SentenceRowProps): ReactElement {
   return (
-    <Touchable disabled={onPress === undefined} onPress={onPress} style={styles.row}>
-      <HStack>
-        {position !== undefined && (
-          <Text variant="secondary" color="textSubtle">
-            {position}
-          </Text>
-        )}
-        <Text isStrong numberOfLines={2} style={styles.flexible}>
-          {title}
-        </Text>
-        <Badge label={status.label} tone={status.tone} hasDot />
-        {onPress && <Icon icon={ChevronRight} size="medium" />}
-      </HStack>
+    <RuleCardFrame
+      {...frameProps}
+      headerAccessory={frameProps.onPress && <Icon icon={ChevronRight} size="medium" />}
+    >
       <EmphasizedText
         variant="secondary"
         color="textMuted"
@@ -58,11 +31,6 @@ export function SentenceRow({
         emphasis={emphasis}
       />
       {children}
-    </Touchable>
+    </RuleCardFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { padding: spacing.card, gap: spacing.sm },
-  flexible: { flex: 1 },
-});

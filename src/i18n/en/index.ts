@@ -21,6 +21,7 @@ import { networkingNamespaces } from './items/networking';
 import { performanceNamespaces } from './items/performance';
 import { ruleNamespaces } from './items/rules';
 import { securityNamespaces } from './items/security';
+import { sharedItemNamespaces } from './items/shared';
 import { storageNamespaces } from './items/storage';
 import { trafficNamespaces } from './items/traffic';
 import { workersNamespaces } from './items/workers';
@@ -50,6 +51,7 @@ export const en = {
   ...performanceNamespaces,
   ...ruleNamespaces,
   ...securityNamespaces,
+  ...sharedItemNamespaces,
   ...storageNamespaces,
   ...trafficNamespaces,
   ...workersNamespaces,

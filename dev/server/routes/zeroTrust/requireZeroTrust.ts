@@ -2,7 +2,7 @@ import type { MiddlewareHandler } from 'hono';
 
 import { ACCOUNT_IDS } from '../../fixtureIds';
 import type { ProviderEnv } from '../../http/context';
-import { ApiError } from '../../http/errors';
+import { ACCESS_NOT_ENABLED, ApiError } from '../../http/errors';
 import { requirePermission } from '../../middleware/authorization';
 import type { PermissionName } from '../../permissionNames';
 
@@ -11,10 +11,7 @@ export function requireZeroTrust(permission: PermissionName): MiddlewareHandler<
   return (context, next) =>
     requirePermission(permission)(context, () => {
       if (context.var.account.id === ACCOUNT_IDS.sandbox) {
-        throw new ApiError(403, {
-          code: 9999,
-          message: 'access.api.error.not_enabled: Access is not enabled.',
-        });
+        throw new ApiError(403, ACCESS_NOT_ENABLED);
       }
       return next();
     });

@@ -107,9 +107,7 @@ function createScheduleStep(
           control={control}
           name="interval"
           label={t('fields.interval')}
-          options={createNumberOptions(intervals, initialValues.interval, value =>
-            formatDuration(value),
-          )}
+          options={createNumberOptions(intervals, initialValues.interval, formatDuration)}
         />
         <FormChips
           control={control}

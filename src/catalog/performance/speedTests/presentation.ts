@@ -11,6 +11,7 @@ import {
   type TestTarget,
 } from '../../../services/provider/speedTests';
 import type { Tone } from '../../../theme';
+import type { ExplainedStatus } from '../../shared';
 
 const t = getTranslator('speedTests');
 const failureTexts: Partial<Record<string, string>> = t('failures', { returnObjects: true });
@@ -97,7 +98,7 @@ function getStatusName(test: SpeedTest | undefined): keyof typeof TONES {
   return scores.length === 0 ? 'unknown' : rateScore(Math.min(...scores));
 }
 
-export function describeTest(test: SpeedTest | undefined): Status & { explanation: string } {
+export function describeTest(test: SpeedTest | undefined): ExplainedStatus {
   const name = getStatusName(test);
   return {
     label: t(`statuses.${name}.label`),

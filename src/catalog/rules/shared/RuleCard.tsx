@@ -1,10 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Badge, HStack, Icon, Text, Touchable, VStack, type Status } from '../../../components';
-import { spacing } from '../../../theme';
+import { Badge, HStack, Icon, Text, type Status } from '../../../components';
+import { RuleCardFrame } from '../../shared';
 import { Sentence } from '../conditions/Sentence';
 import { formatCondition } from '../conditions/sentences';
 import { formatRuleName } from './presentation';
@@ -21,18 +20,12 @@ interface RuleCardProps {
 export function RuleCard({ position, description, status, onPress }: RuleCardProps): ReactElement {
   const { action, outline, expression } = description;
   return (
-    <Touchable onPress={onPress} style={styles.card}>
-      <HStack>
-        <Text variant="secondary" color="textSubtle">
-          {position}
-        </Text>
-        <VStack isFlexible>
-          <Text isStrong numberOfLines={2}>
-            {formatRuleName(description)}
-          </Text>
-        </VStack>
-        <Badge {...status} hasDot />
-      </HStack>
+    <RuleCardFrame
+      position={position}
+      title={formatRuleName(description)}
+      status={status}
+      onPress={onPress}
+    >
       {expression !== undefined && <Sentence parts={formatCondition(outline)} numberOfLines={5} />}
       {action.detail ? (
         <HStack gap="xs" align="flex-start">
@@ -46,8 +39,6 @@ export function RuleCard({ position, description, status, onPress }: RuleCardPro
         <Badge label={action.label} tone={action.tone} />
         <Icon icon={ChevronRight} size="medium" />
       </HStack>
-    </Touchable>
+    </RuleCardFrame>
   );
 }
-
-const styles = StyleSheet.create({ card: { padding: spacing.card, gap: spacing.sm } });

@@ -6,7 +6,8 @@ import { joinSentenceParts } from '../../../core/expression/formatSentence';
 import { isUnconditional } from '../../../core/expression/outline';
 import { isRuleEnabled, type BaseDefinition, type ValueSource } from '../../../core/rules/rule';
 import { getTranslator } from '../../../i18n';
-import { formatOnOff, formatUnknownValue } from '../../../i18n/format';
+import { formatUnknownValue } from '../../../i18n/format';
+import { describeOnOffStatus } from '../../shared';
 import { describeConditionFields, formatClause } from '../conditions/sentences';
 import type { ActionDescription, RuleDescription, RuleProduct } from './ruleProduct';
 
@@ -24,7 +25,7 @@ export function formatRuleName({ name }: RuleDescription): string {
 
 export function getRuleStatus(definition: BaseDefinition): Status {
   const isEnabled = isRuleEnabled(definition);
-  return { label: formatOnOff(isEnabled), tone: isEnabled ? 'success' : 'neutral' };
+  return describeOnOffStatus(isEnabled);
 }
 
 export function formatOtherSettings({ otherParameters }: RuleDescription): string {

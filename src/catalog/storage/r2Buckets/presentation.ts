@@ -3,9 +3,9 @@ import Zap from 'lucide-react-native/icons/zap';
 
 import type { Option, Status } from '../../../components';
 import { getTranslator } from '../../../i18n';
-import { formatList, formatOnOff, formatUnknownValue } from '../../../i18n/format';
+import { formatList, formatUnknownValue } from '../../../i18n/format';
 import type { R2Domain } from '../../../services/provider/r2Buckets';
-import { findOptionLabel } from '../../shared';
+import { describeOnOffStatus, findOptionLabel } from '../../shared';
 
 const t = getTranslator('r2Buckets');
 
@@ -27,7 +27,7 @@ export function formatStorageClass(storageClass: string | null | undefined): str
 export function getR2DomainStatus({ enabled, status }: R2Domain): Status {
   const states = status ? [status.ownership ?? '', status.ssl ?? ''] : [];
   if (!enabled || states.every(state => state === 'active')) {
-    return { label: formatOnOff(enabled), tone: enabled ? 'success' : 'neutral' };
+    return describeOnOffStatus(enabled);
   }
   return states.some(state => FAILED_DOMAIN_STATES.includes(state))
     ? { label: t('access.failed'), tone: 'danger' }

@@ -1,8 +1,8 @@
-import type { Status } from '../../../components';
 import { getTranslator } from '../../../i18n';
 import { formatUnknownValue, joinDetails } from '../../../i18n/format';
 import type { OriginProbe, Pool, PoolOrigin } from '../../../services/provider/loadBalancerPools';
 import type { Tone } from '../../../theme';
+import type { ExplainedStatus } from '../../shared';
 import {
   getAvailableOrigins,
   getOrigins,
@@ -24,8 +24,6 @@ const TONES: Record<PoolState, Tone> = {
   unmonitored: 'accent',
   unknown: 'accent',
 };
-
-type ExplainedStatus = Status & { explanation: string };
 
 export function describePoolStatus(pool: Pool, probes: readonly OriginProbe[]): ExplainedStatus {
   const state = getPoolState(pool, probes);

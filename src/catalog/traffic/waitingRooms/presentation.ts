@@ -1,8 +1,8 @@
-import type { Status } from '../../../components';
 import type { FieldValue } from '../../../core/change/fieldChanges';
 import { getTranslator } from '../../../i18n';
 import { formatDuration, formatNumber, formatUnknownValue } from '../../../i18n/format';
 import type { QueueStatus, WaitingRoom } from '../../../services/provider/waitingRooms';
+import type { ExplainedStatus } from '../../shared';
 import type { RoomFormValues } from './formValues';
 
 const t = getTranslator('waitingRooms');
@@ -29,10 +29,7 @@ function getStatusName(room: WaitingRoom, queue: QueueStatus | undefined): keyof
   return QUEUE_STATUSES.find(status => status === queue?.status) ?? 'enabled';
 }
 
-export function describeStatus(
-  room: WaitingRoom,
-  queue?: QueueStatus,
-): Status & { explanation: string } {
+export function describeStatus(room: WaitingRoom, queue?: QueueStatus): ExplainedStatus {
   const name = getStatusName(room, queue);
   return { ...t(`statuses.${name}`, { returnObjects: true }), tone: TONES[name] };
 }

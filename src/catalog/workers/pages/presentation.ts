@@ -25,7 +25,7 @@ const PROJECT_TONES = {
 
 type BuildState = Exclude<keyof typeof DEPLOYMENT_TONES, 'live'>;
 
-interface ExplainedStatus {
+interface HeadingStatusProps {
   status: Status;
   explanation?: string;
 }
@@ -63,7 +63,7 @@ export function isProjectBuilding({ latest_deployment }: PagesProject): boolean 
 export function describeDeploymentStatus(
   deployment: PagesDeployment,
   project: PagesProject,
-): ExplainedStatus {
+): HeadingStatusProps {
   const state =
     deployment.id === project.canonical_deployment?.id ? 'live' : getBuildState(deployment);
   if (state === undefined) {
@@ -93,7 +93,7 @@ function getProjectState({
   return canonical_deployment ? 'live' : 'empty';
 }
 
-export function describeProjectStatus(project: PagesProject): ExplainedStatus {
+export function describeProjectStatus(project: PagesProject): HeadingStatusProps {
   const state = getProjectState(project);
   return {
     status: { label: t(`projectStates.${state}.label`), tone: PROJECT_TONES[state] },

@@ -1,8 +1,8 @@
-import type { Status } from '../../../components';
 import { getTranslator } from '../../../i18n';
 import { formatUnknownValue } from '../../../i18n/format';
 import type { AccessApplication } from '../../../services/provider/accessApplications';
 import type { AccessPolicy } from '../../../services/provider/accessPolicies';
+import type { ExplainedStatus } from '../../shared';
 import { requiresSignIn } from '../accessPolicies/formValues';
 
 const t = getTranslator('accessApplications');
@@ -78,9 +78,7 @@ function getProtection({ type, policies }: AccessApplication): keyof typeof PROT
   return decisions.every(decision => decision === 'deny') ? 'closed' : 'protected';
 }
 
-export function describeProtection(
-  application: AccessApplication,
-): Status & { explanation: string } {
+export function describeProtection(application: AccessApplication): ExplainedStatus {
   const protection = getProtection(application);
   return {
     label: t(`statuses.${protection}`),

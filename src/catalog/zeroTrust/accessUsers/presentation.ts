@@ -1,7 +1,7 @@
-import type { Status } from '../../../components';
 import { getTranslator } from '../../../i18n';
 import { formatList, formatRelativeTime } from '../../../i18n/format';
 import type { AccessSession, AccessUser } from '../../../services/provider/accessUsers';
+import type { ExplainedStatus } from '../../shared';
 
 const t = getTranslator('accessUsers');
 const tCommon = getTranslator('common');
@@ -10,7 +10,7 @@ export function formatUser({ email, name }: AccessUser): string {
   return email || name || tCommon('unknown');
 }
 
-export function describeSeat(user: AccessUser): Status & { explanation: string } {
+export function describeSeat(user: AccessUser): ExplainedStatus {
   const state = user.access_seat || user.gateway_seat ? 'active' : 'inactive';
   return {
     label: t(`statuses.${state}`),

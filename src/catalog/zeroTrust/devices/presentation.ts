@@ -2,10 +2,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import type { LucideIcon, Status } from '../../../components';
+import type { LucideIcon } from '../../../components';
 import { getTranslator } from '../../../i18n';
 import { formatRelativeTime, formatUnknownValue } from '../../../i18n/format';
 import type { EnrolledDevice } from '../../../services/provider/enrolledDevices';
+import type { ExplainedStatus } from '../../shared';
 
 const t = getTranslator('enrolledDevices');
 
@@ -20,7 +21,7 @@ function getState(device: EnrolledDevice): keyof typeof STATE_TONES {
   return Date.now() - Date.parse(device.last_seen_at ?? '') < IDLE_AFTER_MS ? 'active' : 'idle';
 }
 
-export function describeDeviceStatus(device: EnrolledDevice): Status & { explanation: string } {
+export function describeDeviceStatus(device: EnrolledDevice): ExplainedStatus {
   const state = getState(device);
   return {
     label: t(`statuses.${state}`),

@@ -4,8 +4,9 @@ import Funnel from 'lucide-react-native/icons/funnel';
 
 import type { LucideIcon, Option, Status } from '../../../components';
 import { getTranslator } from '../../../i18n';
-import { formatOnOff, formatUnknownValue } from '../../../i18n/format';
+import { formatUnknownValue } from '../../../i18n/format';
 import type { GatewayRule, GatewayRuleInput } from '../../../services/provider/gatewayRules';
+import { describeOnOffStatus } from '../../shared';
 import type { Sentence } from '../SentenceRow';
 import { describeConditions } from './describeCondition';
 
@@ -67,7 +68,7 @@ export function describeRuleStatus({ enabled, expiration }: GatewayRule): Status
   if (enabled && expiration?.expired) {
     return { label: t('expired'), tone: 'warning' };
   }
-  return { label: formatOnOff(enabled), tone: enabled ? 'success' : 'neutral' };
+  return describeOnOffStatus(enabled);
 }
 
 export function describeTrigger(rule: GatewayRuleInput): Sentence {

@@ -1,10 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Status } from '../../../components';
 import { parseGoDuration } from '../../../core/access/goDuration';
 import { getTranslator } from '../../../i18n';
 import { formatRelativeTime } from '../../../i18n/format';
 import type { ServiceToken } from '../../../services/provider/serviceTokens';
+import type { ExplainedStatus } from '../../shared';
 
 const t = getTranslator('serviceTokens');
 const tZeroTrust = getTranslator('zeroTrust');
@@ -38,7 +38,7 @@ function getState(token: ServiceToken): keyof typeof STATE_TONES {
   return getRemainingMs(token) < EXPIRY_WARNING_MS ? 'expiring' : 'active';
 }
 
-export function describeTokenStatus(token: ServiceToken): Status & { explanation: string } {
+export function describeTokenStatus(token: ServiceToken): ExplainedStatus {
   const state = getState(token);
   return {
     label: t(`statuses.${state}`),

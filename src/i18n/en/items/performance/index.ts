@@ -1,6 +1,5 @@
 import { cacheSettings } from './cacheSettings';
 import { healthChecks } from './healthChecks';
-import { settingGroups } from './settingGroups';
 import { speedSettings } from './speedSettings';
 import { speedTests } from './speedTests';
 import { tieredCache } from './tieredCache';
@@ -8,7 +7,6 @@ import { tieredCache } from './tieredCache';
 export const performanceNamespaces = {
   cacheSettings,
   healthChecks,
-  settingGroups,
   speedSettings,
   speedTests,
   tieredCache,

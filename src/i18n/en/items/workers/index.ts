@@ -1,4 +1,3 @@
-import { pagedList } from './pagedList';
 import { pagesProjects } from './pagesProjects';
 import { workerDeployments } from './workerDeployments';
 import { workerRoutes } from './workerRoutes';
@@ -7,7 +6,6 @@ import { workerSchedules } from './workerSchedules';
 import { workerSecrets } from './workerSecrets';
 
 export const workersNamespaces = {
-  pagedList,
   pagesProjects,
   workerDeployments,
   workerRoutes,
