@@ -26,6 +26,14 @@ const openUserTokens = defineStates('My API tokens');
 const openAccountTokens = defineStates('Account API tokens');
 const openSubscriptions = defineStates('Plans and subscriptions');
 
+const ROTATION_STEPS = [
+  /^Deploy pipeline/,
+  'Rotate secret',
+  waitForText(/^The current secret/),
+  'Rotate secret',
+  waitForText('New secret'),
+];
+
 defineScreenshots('account-items', {
   'audit-list': openAudit(waitForText('7 events')),
   'audit-detail': openAudit(/tried to delete/),
@@ -41,12 +49,11 @@ defineScreenshots('account-items', {
   'token-list': openUserTokens(waitForText('4 tokens')),
   'token-connected': openUserTokens(/This app/),
   'token-account-list': openAccountTokens(waitForText('2 tokens')),
-  'token-secret': openAccountTokens(
-    /^Deploy pipeline/,
-    'Rotate secret',
-    waitForText(/^The current secret/),
-    'Rotate secret',
-    waitForText('New secret'),
+  'token-secret': openAccountTokens(...ROTATION_STEPS),
+  'token-secret-discard': openAccountTokens(
+    ...ROTATION_STEPS,
+    app => app.press(/back$/i, 'link'),
+    waitForText(/^Leave without saving/),
   ),
   'subscription-list': openSubscriptions(waitForText('4 subscriptions')),
   'subscription-detail': openSubscriptions(/a year/),
@@ -105,5 +112,6 @@ defineScreenshots('domain-items', {
   'registration-list': openRegistrations(waitForText('4 domains')),
   'registration-detail': openRegistrations(/^studio\.example/),
   lifecycle: openLifecycle(waitForText('While paused')),
+  'lifecycle-pause': openLifecycle(/^Pause Cloudflare/, waitForText(/^Pause Cloudflare on/)),
   'lifecycle-removal': openLifecycle('Remove example.com'),
 });
