@@ -69,7 +69,7 @@ describe('search', () => {
 test.each(WORKSPACE_ITEMS.map(item => item.key))(
   '%s opens with a read-only token and sends no write',
   async itemKey => {
-    getZone(provider.state, ZONE_IDS.exampleCom).plan = 'business';
+    getZone(provider.state, ZONE_IDS.exampleCom).plan.legacy_id = 'business';
     const { store } = await renderWorkspaceItem(provider, itemKey, { tokenName: 'readOnly' });
 
     await waitFor(() =>
