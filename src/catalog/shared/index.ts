@@ -14,6 +14,7 @@ export * from './forms/options';
 export * from './forms/pickerHint';
 export * from './forms/textSchemas';
 export * from './forms/TimeFields';
+export * from './forms/valueLists';
 export * from './lists/ListHeading';
 export * from './lists/PagedList';
 export * from './lists/ResourceList';

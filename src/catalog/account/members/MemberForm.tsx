@@ -11,7 +11,7 @@ import type { AccountScope } from '../../../core/scope/providerScope';
 import { useProviderQuery } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import type { Member, MemberPolicy, MemberRole } from '../../../services/provider/members';
-import { defineFormPage, getPickerHint } from '../../shared';
+import { defineFormPage, getPickerHint, locateErrorByPointer } from '../../shared';
 import { useFormatResourceScope } from '../useFormatResourceScope';
 import { buildAccessChange, buildInviteChange } from './changes';
 import {
@@ -157,7 +157,7 @@ function MemberForm({ scope, member, policy }: MemberFormProps): ReactElement {
           ? buildAccessChange(scope, member, policy, mergeRemoteValues)
           : buildInviteChange(scope, values),
       ]}
-      locateError={({ pointer }) => (pointer === '/email' ? { fieldName: 'email' } : undefined)}
+      locateError={error => locateErrorByPointer(error, { '/email': 'email' })}
       submitLabel={t(member ? 'form.save' : 'form.send')}
       successMessage={t(member ? 'form.saved' : 'form.sent')}
     />

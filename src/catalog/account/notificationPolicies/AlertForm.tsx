@@ -7,7 +7,7 @@ import {
   type FormChange,
   type FormStep,
 } from '../../../containers';
-import { splitLines } from '../../../core/purge/inputLines';
+import { splitNormalizedValues } from '../../../core/access/pastedValues';
 import type { AccountScope } from '../../../core/scope/providerScope';
 import { useProviderQuery, type QueryResult } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
@@ -126,7 +126,7 @@ function AlertForm({ scope, policy }: { scope: AccountScope; policy?: AlertPolic
         { label: tCommon('name'), value: values.name },
         { label: t('sections.trigger'), value: formatAlertType(getType(values)) },
         ...describeFilters(values.filters, getType(values), resources),
-        { label: t('fields.emails'), value: formatList(splitLines(values.emails)) },
+        { label: t('fields.emails'), value: formatList(splitNormalizedValues(values.emails)) },
       ]}
       describeEffect={values => {
         const texts = {

@@ -7,6 +7,7 @@ import type {
   AlertFilters,
   AlertType,
 } from '../../../services/provider/notificationPolicies';
+import { findOptionLabel } from '../../shared';
 import { RESOURCE_FILTER_KEYS, type FilterResources } from './useFilterResources';
 
 const t = getTranslator('notificationPolicies');
@@ -72,7 +73,7 @@ export function describeFilters(
     const labels = values
       .map(
         value =>
-          options.find(option => option.value === value)?.label ??
+          findOptionLabel(options, value) ??
           (ENUM_VALUE_PATTERN.test(value) ? formatUnknownValue(value) : value),
       )
       .filter(label => !RESOURCE_ID_PATTERN.test(label));

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { createOptionalTextSchema } from '../../../containers';
+import { splitNormalizedValues } from '../../../core/access/pastedValues';
 import { normalizeEmailAddress } from '../../../core/network/emailAddress';
-import { splitLines } from '../../../core/purge/inputLines';
 import { getTranslator } from '../../../i18n';
 import type {
   AlertFilterOption,
@@ -11,7 +11,7 @@ import type {
   AlertPolicyInput,
   AlertType,
 } from '../../../services/provider/notificationPolicies';
-import { createValueListSchema } from '../../zeroTrust/valueLists';
+import { createValueListSchema } from '../../shared';
 import { isFilterRequired, listSelectableFilters, omitEmptyFilters } from './filters';
 import {
   findAlertType,
@@ -92,7 +92,7 @@ export function toAlertInput(
     filters,
     mechanisms: {
       ...policy?.mechanisms,
-      email: emails === '' ? undefined : splitLines(emails).map(id => ({ id })),
+      email: emails === '' ? undefined : splitNormalizedValues(emails).map(id => ({ id })),
     },
   };
 }

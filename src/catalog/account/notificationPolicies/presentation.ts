@@ -5,8 +5,7 @@ import type {
   AlertPolicyInput,
   AlertType,
 } from '../../../services/provider/notificationPolicies';
-import { defineStatuses, type StatusDescription } from '../../shared';
-import { formatShortList } from '../../zeroTrust/valueLists';
+import { defineStatuses, formatShortList, type StatusDescription } from '../../shared';
 
 const t = getTranslator('notificationPolicies');
 

@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 
@@ -9,7 +10,6 @@ import { getTranslator } from '../../../i18n';
 import { formatDuration, formatList } from '../../../i18n/format';
 import type { ValidationRecord } from '../../../services/provider/edgeCertificates';
 import { definePage, ExpiryCountdown, ResourceDetail } from '../../shared';
-import { DAY_SECONDS } from './hstsValues';
 import {
   describePackStatus,
   formatAuthority,
@@ -107,7 +107,7 @@ function CertificateDetail({ scope, packId }: { scope: ZoneScope; packId: string
                 {typeof pack.validity_days === 'number' && (
                   <ValueRow
                     label={t('fields.validity')}
-                    value={formatDuration(pack.validity_days * DAY_SECONDS)}
+                    value={formatDuration(pack.validity_days * secondsInDay)}
                   />
                 )}
               </RowGroup>

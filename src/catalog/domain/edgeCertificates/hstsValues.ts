@@ -1,19 +1,20 @@
+import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Option } from '../../../components';
 import type { FormEffect } from '../../../containers';
 import { getTranslator } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
+import { createNumberOptions } from '../../shared';
 
 const t = getTranslator('edgeCertificates');
 
 export const HSTS_SETTING_ID = 'security_header';
-export const DAY_SECONDS = 86_400;
 
 const MONTH_COUNTS_BY_MAX_AGE = new Map([
-  [30 * DAY_SECONDS, 1],
-  [180 * DAY_SECONDS, 6],
-  [365 * DAY_SECONDS, 12],
+  [30 * secondsInDay, 1],
+  [180 * secondsInDay, 6],
+  [365 * secondsInDay, 12],
 ]);
 
 export const hstsSchema = z.object({
@@ -51,9 +52,11 @@ export function formatMaxAge(seconds: number): string {
 }
 
 export function getMaxAgeOptions(currentMaxAge: number): Option<number>[] {
-  return [...new Set([0, DAY_SECONDS, ...MONTH_COUNTS_BY_MAX_AGE.keys(), currentMaxAge])]
-    .sort((left, right) => left - right)
-    .map(value => ({ value, label: formatMaxAge(value) }));
+  return createNumberOptions(
+    [0, secondsInDay, ...MONTH_COUNTS_BY_MAX_AGE.keys()],
+    currentMaxAge,
+    formatMaxAge,
+  );
 }
 
 export function describeHstsEffect(

@@ -4,6 +4,7 @@ import { formatHostname } from '../../../core/network/hostname';
 import { getTranslator } from '../../../i18n';
 import { formatList, formatOnOff, formatUnknownValue } from '../../../i18n/format';
 import type { EmailRuleInput } from '../../../services/provider/emailRouting';
+import { describeOnOffStatus } from '../../shared';
 
 const t = getTranslator('emailRouting');
 
@@ -37,7 +38,7 @@ export function formatRuleEffect(rule: EmailRuleInput): string {
 }
 
 export function getRuleStatus({ enabled }: EmailRuleInput): Status {
-  return { label: formatOnOff(enabled), tone: enabled ? 'success' : 'neutral' };
+  return describeOnOffStatus(enabled);
 }
 
 export function describeEmailRule(rule: EmailRuleInput): FieldValue[] {

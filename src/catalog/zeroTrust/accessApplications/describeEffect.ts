@@ -4,7 +4,7 @@ import { getTranslator } from '../../../i18n';
 import { formatList } from '../../../i18n/format';
 import type { AccessApplication } from '../../../services/provider/accessApplications';
 import type { AccessPolicy } from '../../../services/provider/accessPolicies';
-import { formatShortList } from '../valueLists';
+import { formatShortList } from '../../shared';
 import { toApplicationInput, type ApplicationFormValues } from './formValues';
 import { listAddresses } from './presentation';
 

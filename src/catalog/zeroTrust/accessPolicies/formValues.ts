@@ -11,8 +11,7 @@ import { normalizeIdentity } from '../../../core/access/pastedValues';
 import { parseAddressOrRange } from '../../../core/network/cidr';
 import { getTranslator } from '../../../i18n';
 import type { AccessPolicyInput } from '../../../services/provider/accessPolicies';
-import { addFieldIssue } from '../../shared';
-import { createValueListSchema } from '../valueLists';
+import { addFieldIssue, createValueListSchema } from '../../shared';
 import { GROUP_NAMES } from './presentation';
 
 const t = getTranslator('accessPolicies');

@@ -10,8 +10,8 @@ import { getTranslator } from '../../../i18n';
 import { capitalizeText, formatList, formatUnknownValue } from '../../../i18n/format';
 import type { AccessPolicyInput } from '../../../services/provider/accessPolicies';
 import type { ServiceToken } from '../../../services/provider/serviceTokens';
+import { abbreviateList, formatShortList } from '../../shared';
 import type { Sentence } from '../SentenceRow';
-import { abbreviateList, formatShortList } from '../valueLists';
 import { describeAccessRule, type AccessRuleDescription } from './describeAccessRule';
 
 const t = getTranslator('accessPolicies');

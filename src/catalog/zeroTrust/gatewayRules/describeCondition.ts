@@ -4,7 +4,7 @@ import { unwrapComparison } from '../../../core/gateway/domainCondition';
 import { formatHostname } from '../../../core/network/hostname';
 import { getTranslator } from '../../../i18n';
 import { formatCountry } from '../../../i18n/countries';
-import { formatShortList } from '../valueLists';
+import { formatShortList } from '../../shared';
 
 const t = getTranslator('gatewayRules');
 

@@ -10,7 +10,7 @@ import {
 } from '../../../core/gateway/domainCondition';
 import { getTranslator } from '../../../i18n';
 import type { GatewayRuleInput } from '../../../services/provider/gatewayRules';
-import { createValueListSchema } from '../valueLists';
+import { createValueListSchema } from '../../shared';
 
 const t = getTranslator('gatewayRules');
 

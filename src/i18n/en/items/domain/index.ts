@@ -3,7 +3,6 @@ import { dnssec } from './dnssec';
 import { domainRegistrations } from './domainRegistrations';
 import { edgeCertificates } from './edgeCertificates';
 import { emailRouting } from './emailRouting';
-import { expiry } from './expiry';
 import { zoneLifecycle } from './zoneLifecycle';
 
 export const domainNamespaces = {
@@ -12,6 +11,5 @@ export const domainNamespaces = {
   domainRegistrations,
   edgeCertificates,
   emailRouting,
-  expiry,
   zoneLifecycle,
 };

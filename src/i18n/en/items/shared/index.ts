@@ -1,4 +1,6 @@
+import { expiry } from './expiry';
 import { pagedList } from './pagedList';
 import { settingGroups } from './settingGroups';
+import { valueLists } from './valueLists';
 
-export const sharedItemNamespaces = { pagedList, settingGroups };
+export const sharedItemNamespaces = { expiry, pagedList, settingGroups, valueLists };

@@ -2,8 +2,4 @@ export const zeroTrust = {
   forever: 'Never expires',
   immediateExpiry: 'Sign in every time',
   sessionDuration: 'Stay signed in for',
-  more: '{{count}} more',
-  invalidValue: '“{{text}}” isn’t {{expected}}',
-  invalidValues: '“{{text}}” and {{count}} more aren’t {{expected}}',
-  tooMuchText: 'That is too much at once. Enter at most {{max}} characters',
 } as const;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { parsePastedValues } from '../../core/access/pastedValues';
-import { getTranslator } from '../../i18n';
-import { formatList, formatNumber } from '../../i18n/format';
+import { parsePastedValues } from '../../../core/access/pastedValues';
+import { getTranslator } from '../../../i18n';
+import { formatList, formatNumber } from '../../../i18n/format';
 
-const t = getTranslator('zeroTrust');
+const t = getTranslator('valueLists');
 
 const MAX_TEXT_LENGTH = 50_000;
 const MAX_QUOTED_LENGTH = 60;
