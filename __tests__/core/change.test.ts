@@ -24,6 +24,17 @@ describe('mergeEdits', () => {
     });
   });
 
+  test('reports changes to different fields that are not independent', () => {
+    const edited = { ...base, name: 'b' };
+    const remote = { ...base, tags: ['y'] };
+
+    expect(mergeEdits(base, edited, remote, [])).toEqual({
+      hasConflict: true,
+      preferringEdits: edited,
+      preferringRemote: remote,
+    });
+  });
+
   test('accepts the same change on both sides', () => {
     expect(mergeEdits(base, { ...base, name: 'b' }, { ...base, name: 'b' }).hasConflict).toBe(
       false,

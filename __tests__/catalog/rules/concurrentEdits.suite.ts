@@ -4,7 +4,7 @@ import { originForm } from '../../../src/catalog/rules/origin/form';
 import { pageRuleForm } from '../../../src/catalog/rules/pageRules/form';
 import { rateLimitForm } from '../../../src/catalog/rules/rateLimits/form';
 import { redirectForm } from '../../../src/catalog/rules/redirects/form';
-import { groupBehaviorFields } from '../../../src/catalog/rules/shared/groupBehaviorFields';
+import { INDEPENDENT_FIELD_NAMES } from '../../../src/catalog/rules/shared/ruleProduct';
 import { responseHeaderForm } from '../../../src/catalog/rules/transforms/headerForms';
 import { urlRewriteForm } from '../../../src/catalog/rules/transforms/urlRewriteForm';
 import { mergeEdits } from '../../../src/core/change/mergeEdits';
@@ -19,14 +19,14 @@ const PAGE_RULE = {
   actions: [{ id: 'forwarding_url', value: { url: 'https://example.com/new', status_code: 302 } }],
 };
 
-function mergeConcurrentEdits(productForm, rule, edits, remoteFields) {
-  const form = groupBehaviorFields(productForm);
+function mergeConcurrentEdits(form, rule, edits, remoteFields) {
   const baseValues = form.readValues(rule, ZONE);
   const remoteRule = { ...rule, ...remoteFields };
   const { hasConflict, preferringEdits, preferringRemote } = mergeEdits(
     baseValues,
     form.createSchema(ZONE).parse({ ...baseValues, ...edits }),
     form.readValues(remoteRule, ZONE),
+    INDEPENDENT_FIELD_NAMES,
   );
   return {
     hasConflict,

@@ -49,6 +49,11 @@ export interface GuidedFormProps<
   schema: z.ZodType<Values, Values>;
   /** Read once, when the form opens. */
   initialValues: NoInfer<Values>;
+  /**
+   * The fields that may merge with a remote change one by one. Defaults to all. The others conflict
+   * as a whole, so a local Block never combines with a remote "every request" without a review.
+   */
+  independentFieldNames?: readonly (keyof NoInfer<Values>)[];
   steps: FormStep<NoInfer<Values>>[];
   /** Feeds Review, the conflict page and the activity entry. */
   describeValues: (values: NoInfer<Values>) => FieldValue[];

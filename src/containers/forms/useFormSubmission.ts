@@ -40,7 +40,13 @@ export interface FormSubmission<Values, Result> {
 
 type SubmissionOptions<Values extends FieldValues, Result> = Pick<
   GuidedFormProps<Values, Result>,
-  'scope' | 'permission' | 'isEdit' | 'initialValues' | 'describeValues' | 'createChanges'
+  | 'scope'
+  | 'permission'
+  | 'isEdit'
+  | 'initialValues'
+  | 'independentFieldNames'
+  | 'describeValues'
+  | 'createChanges'
 >;
 
 /** Sends a form's changes in order, and tracks partial failures and remote conflicts. */
@@ -49,6 +55,7 @@ export function useFormSubmission<Values extends FieldValues, Result>({
   permission,
   isEdit,
   initialValues,
+  independentFieldNames,
   describeValues,
   createChanges,
 }: SubmissionOptions<Values, Result>): FormSubmission<Values, Result> {
@@ -66,7 +73,7 @@ export function useFormSubmission<Values extends FieldValues, Result>({
 
   function mergeRemoteValues(values: Values, readValues: Partial<Values>): Values {
     const remoteValues = { ...baseValues, ...readValues };
-    const merge = mergeEdits(baseValues, values, remoteValues);
+    const merge = mergeEdits(baseValues, values, remoteValues, independentFieldNames);
     if (merge.hasConflict) {
       detectedConflict.current = { ...merge, remoteValues };
       throw new ProviderRequestError({ kind: 'conflict' });

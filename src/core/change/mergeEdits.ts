@@ -16,24 +16,41 @@ export function getChangedKeys<Values extends object>(
   return keys.filter(key => !isEqual(before[key], after[key]));
 }
 
+/** Groups the fields of `values` into the units that merge or conflict together. */
+function getMergeUnits<Values extends object>(
+  values: Values,
+  independentKeys?: readonly (keyof Values)[],
+): (keyof Values)[][] {
+  const keys = Object.keys(values) as (keyof Values)[];
+  const separateKeys = independentKeys ?? keys;
+  return [...separateKeys.map(key => [key]), keys.filter(key => !separateKeys.includes(key))];
+}
+
 /**
  * Merges top-level fields three ways. A field conflicts when `edited` and `remote` changed it from
- * `base` to different values.
+ * `base` to different values. With `independentKeys`, all other fields count as one field.
  */
 export function mergeEdits<Values extends object>(
   base: Values,
   edited: Values,
   remote: Values,
+  independentKeys?: readonly (keyof Values)[],
 ): MergeResult<Values> {
   const result = {
     preferringEdits: { ...remote },
     preferringRemote: { ...remote },
     hasConflict: false,
   };
-  for (const key of getChangedKeys(base, edited)) {
-    result.preferringEdits[key] = edited[key];
-    if (isEqual(remote[key], base[key]) || isEqual(remote[key], edited[key])) {
-      result.preferringRemote[key] = edited[key];
+  for (const keys of getMergeUnits({ ...base, ...edited }, independentKeys)) {
+    const isUnitEqual = (left: Values, right: Values): boolean =>
+      keys.every(key => isEqual(left[key], right[key]));
+    if (isUnitEqual(base, edited)) {
+      continue;
+    }
+    const edits = Object.fromEntries(keys.map(key => [key, edited[key]]));
+    Object.assign(result.preferringEdits, edits);
+    if (isUnitEqual(remote, base) || isUnitEqual(remote, edited)) {
+      Object.assign(result.preferringRemote, edits);
     } else {
       result.hasConflict = true;
     }

@@ -104,6 +104,7 @@ function HstsForm({
       schema={hstsSchema}
       initialValues={initialValues}
       steps={createSteps(initialValues.max_age)}
+      independentFieldNames={[]}
       describeValues={values => [
         { label: t('hsts.title'), value: formatOnOff(values.enabled) },
         { label: t('hsts.maxAge'), value: formatMaxAge(values.max_age) },

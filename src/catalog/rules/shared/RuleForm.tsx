@@ -9,13 +9,13 @@ import { useAppNavigation } from '../../../hooks';
 import { getTranslator } from '../../../i18n';
 import { buildCreateChange, buildUpdateChange } from './changes';
 import { DryRunStatus } from './DryRunStatus';
-import { groupBehaviorFields } from './groupBehaviorFields';
 import { describeRuleEffect, describeRuleFields, formatOtherSettings } from './presentation';
-import type {
-  BaseFormValues,
-  RuleFormDefinition,
-  RuleFormParams,
-  RuleProduct,
+import {
+  INDEPENDENT_FIELD_NAMES,
+  type BaseFormValues,
+  type RuleFormDefinition,
+  type RuleFormParams,
+  type RuleProduct,
 } from './ruleProduct';
 import { appendFields } from './rulesetForm';
 import { useRuleZone } from './ruleZone';
@@ -56,7 +56,7 @@ function locateError<Values extends BaseFormValues>(
 
 export function RuleForm<Definition extends BaseDefinition, Values extends BaseFormValues>({
   product,
-  form: productForm,
+  form,
   scope,
   ruleId,
   isCopy,
@@ -76,7 +76,6 @@ export function RuleForm<Definition extends BaseDefinition, Values extends BaseF
     );
   }
 
-  const form = groupBehaviorFields(productForm);
   const { editPermission, loadDryRunEditor } = product;
   const editedRule = isCopy ? undefined : sourceRule;
   const source = sourceRule ? product.toDefinition(sourceRule) : form.createBlankDefinition(zone);
@@ -118,6 +117,7 @@ export function RuleForm<Definition extends BaseDefinition, Values extends BaseF
         form.createSteps(scope, zone, initialValues),
         <StatusFields hasPositionChoice={!editedRule && rules.length > 0} />,
       )}
+      independentFieldNames={INDEPENDENT_FIELD_NAMES}
       describeValues={values => [
         ...describeRuleFields(product, toDefinition(values)),
         { label: t('fields.position'), value: values.runsFirst ? t('form.first') : '' },

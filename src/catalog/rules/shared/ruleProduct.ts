@@ -73,8 +73,6 @@ export interface RuleProduct<Definition extends BaseDefinition> {
 export interface BaseFormValues {
   /** Absent for a page rule. */
   name?: string;
-  /** The condition and action fields as one value. `groupBehaviorFields` maintains it. */
-  behavior?: object;
   isEnabled: boolean;
   /** Applies to a new rule only. */
   runsFirst: boolean;
@@ -112,3 +110,6 @@ export interface RuleDetailParams {
   scope: ZoneScope;
   ruleId: string;
 }
+
+/** The fields outside the condition and the action. */
+export const INDEPENDENT_FIELD_NAMES = ['name', 'isEnabled', 'runsFirst'] as const;

@@ -139,6 +139,7 @@ function GatewayRuleForm({
       isEdit={rule !== undefined}
       schema={ruleFormSchema}
       initialValues={rule ? toFormValues(rule) : EMPTY_FORM_VALUES}
+      independentFieldNames={['name', 'description']}
       steps={[domainsStep, actionStep]}
       describeValues={describeValues}
       describeEffect={values => ({
