@@ -4,9 +4,16 @@ import { defineScreenshots } from '../support/screenshots';
 async function relaunchWithEntry(app, key, value) {
   await app.launch();
   await app.getControl('button', /^Available products, \d+/).waitFor();
-  await app.page.evaluate(entry => window.preview.services.keyValueStorage.setItems(entry), {
-    [key]: value,
-  });
+  // The running app can still write `key`, so its reads are replaced instead of its value.
+  await app.page.evaluate(
+    entries => {
+      const { keyValueStorage } = window.preview.services;
+      const { getItem } = keyValueStorage;
+      keyValueStorage.getItem = async storageKey => entries[storageKey] ?? getItem(storageKey);
+      return keyValueStorage.setItems(entries);
+    },
+    { [key]: value },
+  );
   await app.relaunch();
 }
 

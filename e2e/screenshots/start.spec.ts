@@ -1,3 +1,5 @@
+import { ZONE_IDS } from '../../dev/server/fixtureIds';
+import { getZone } from '../../dev/server/state/zones';
 import { TEST_TOKENS } from '../../dev/server/testTokens';
 import { resumeAfter } from '../support/device';
 import { defineScreenshots } from '../support/screenshots';
@@ -83,5 +85,30 @@ defineScreenshots('zones', {
   async 'add-by-id'(app) {
     await app.launch('purgeOnly');
     await app.press('Add a zone by its ID');
+  },
+});
+
+const LONGEST_ZONE_NAME = [...Array(3).fill('a'.repeat(63)), 'b'.repeat(53), 'example'].join('.');
+
+async function openLongestZone(app, tabLabel) {
+  getZone(app.provider.state, ZONE_IDS.exampleCom).name = LONGEST_ZONE_NAME;
+  await app.launch();
+  await app.openZone(LONGEST_ZONE_NAME, tabLabel);
+}
+
+defineScreenshots('long-name', {
+  dns: app => openLongestZone(app, 'DNS'),
+  async 'dns-form'(app) {
+    await openLongestZone(app, 'DNS');
+    await app.press('Add record');
+  },
+  async health(app) {
+    await openLongestZone(app, 'DNS');
+    await app.press(/^Health/);
+  },
+  async 'purge-everything'(app) {
+    await openLongestZone(app, 'Cache');
+    await app.press('Everything', 'radio');
+    await app.press('Purge everything');
   },
 });

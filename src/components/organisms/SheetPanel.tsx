@@ -71,7 +71,7 @@ export function SheetPanel({
             <View collapsable={false} style={styles.header}>
               {!isCentered && <View style={styles.handle} />}
               {title !== undefined && (
-                <Text role="heading" variant="heading">
+                <Text role="heading" variant="heading" numberOfLines={3}>
                   {title}
                 </Text>
               )}
