@@ -74,5 +74,5 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', columnGap: spacing.xl },
 });

@@ -24,7 +24,7 @@ import { ReorderPinsSheet } from './ReorderPinsSheet';
 
 const t = getTranslator('dashboard');
 
-const TILE_WIDTH = 110;
+const TILE_WIDTH = 112;
 
 function PinnedTool({ item }: { item: WorkspaceItem }): ReactElement {
   const { unusableReason, openItem, pinGestureProps } = useCatalogEntry(item);
@@ -100,7 +100,12 @@ export function PinnedTools(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, width: TILE_WIDTH, padding: spacing.md, paddingRight: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    width: TILE_WIDTH,
+    padding: spacing.sm + spacing.xxs,
+    paddingRight: spacing.xs,
+  },
   scrollView: { marginHorizontal: -spacing.screen },
   scrollContent: { paddingHorizontal: spacing.screen },
 });
