@@ -1,9 +1,12 @@
+const { devDependencies } = require('./package.json');
+
 const PRESET = 'module:@react-native/babel-preset';
 // zod uses `export * as`.
 const EXPORT_NAMESPACE_PLUGIN = '@babel/plugin-transform-export-namespace-from';
 
 const appConfig = {
-  presets: [PRESET],
+  // Without the runtime's version, Babel copies its newer helpers into every module.
+  presets: [[PRESET, { enableBabelRuntime: devDependencies['@babel/runtime'] }]],
   plugins: [EXPORT_NAMESPACE_PLUGIN, 'react-native-worklets/plugin'],
 };
 
