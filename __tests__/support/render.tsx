@@ -1,4 +1,4 @@
-import { configure, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, render, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import type { FakeProvider } from '../../dev/server/startFakeProvider';
@@ -6,9 +6,10 @@ import { App } from '../../src/App';
 import { DeviceProviders, StoreProviders } from '../../src/AppProviders';
 import type { ScreenRoutes } from '../../src/types/routes';
 import { ScreenHost } from './ScreenHost';
-import { createSession, type Session, type SessionOptions } from './testStore';
+import { createSession, setScreenCleanup, type Session, type SessionOptions } from './testStore';
 
 configure({ asyncUtilTimeout: 10_000 });
+setScreenCleanup(cleanupAsync);
 
 // Responses arrive over real HTTP at any time, so updates cannot all be wrapped in `act`.
 beforeEach(() => {

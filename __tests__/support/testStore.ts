@@ -20,7 +20,15 @@ export type Session = Awaited<ReturnType<typeof createSession>>;
 
 const openHandles: StoreHandle[] = [];
 
+let unmountScreens = async () => {};
+
+/** A screen that outlives its store subscribes again, and leaves cache timers running. */
+export function setScreenCleanup(cleanup: () => Promise<void>) {
+  unmountScreens = cleanup;
+}
+
 afterEach(async () => {
+  await unmountScreens();
   for (const { store, close } of openHandles.splice(0)) {
     // Unfinished work must send no request into the next test.
     store.dispatch(networkChanged(false));
