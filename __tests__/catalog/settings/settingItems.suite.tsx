@@ -159,6 +159,27 @@ export function describeSettingItems(provider) {
     });
   });
 
+  test('a conflict in the second setting does not repeat the first', async () => {
+    const { getActivityEntries } = await renderWorkspaceItem(provider, 'cache-settings');
+    await press('Change settings');
+    await select('Browser cache time', '1 day');
+    await press('Next');
+    await press('Ignore query string', 'radio');
+    await press('Next');
+    await press('Review');
+    getZoneSetting(provider.state, ZONE_IDS.exampleCom, 'cache_level').value = 'basic';
+    await press('Save settings');
+
+    await press('Keep mine');
+    await saveSettings();
+
+    expect(getActivityEntries().map(entry => entry.result)).toEqual([
+      'success',
+      'failure',
+      'success',
+    ]);
+  });
+
   describe('tiered-cache', () => {
     test('retries only the second write when it fails', async () => {
       await openForm('tiered-cache');

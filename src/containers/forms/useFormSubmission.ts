@@ -66,17 +66,22 @@ export function useFormSubmission<Values extends FieldValues, Result>({
   // A completed change refetches the data that `createChanges` reads, so a retry keeps this list.
   const [submittedChanges, setSubmittedChanges] = useState<Change<Result>[]>([]);
   const detectedConflict = useRef<FormConflict<Values>>(null);
+  // What the earlier changes of a submission wrote, so that a later conflict does not repeat them.
+  const writtenValues = useRef<Partial<Values>>({});
 
   function getFieldChanges(values: Values): FieldChange[] {
     return diffFieldValues(isEdit ? describeValues(baseValues) : [], describeValues(values));
   }
 
   function mergeRemoteValues(values: Values, readValues: Partial<Values>): Values {
-    const remoteValues = { ...baseValues, ...readValues };
+    const remoteValues = { ...baseValues, ...writtenValues.current, ...readValues };
     const merge = mergeEdits(baseValues, values, remoteValues, independentFieldNames);
     if (merge.hasConflict) {
       detectedConflict.current = { ...merge, remoteValues };
       throw new ProviderRequestError({ kind: 'conflict' });
+    }
+    for (const key of Object.keys(readValues) as (keyof Values)[]) {
+      writtenValues.current[key] = merge.preferringEdits[key];
     }
     return merge.preferringEdits;
   }
@@ -135,6 +140,7 @@ export function useFormSubmission<Values extends FieldValues, Result>({
   function reset(newBaseValues = baseValues): void {
     setBaseValues(newBaseValues);
     setCompletedCount(0);
+    writtenValues.current = {};
     setState({ status: 'idle' });
   }
 
