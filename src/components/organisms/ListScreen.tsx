@@ -9,6 +9,9 @@ import { SectionTitle } from '../molecules/Section';
 import { useScreenPadding } from './layout';
 import { ScreenFrame, useRefreshControl, type ScreenOptions } from './ScreenFrame';
 
+// A very fast scroll mounts extra rows, which FlashList would otherwise keep for reuse.
+const MAX_SPARE_ROW_COUNT = 20;
+
 export interface ListScreenProps<Item>
   extends ScreenOptions, Pick<FlashListProps<Item>, 'onEndReached' | 'onViewableItemsChanged'> {
   /** Not a deferred value: FlashList updates its layouts during render, and fails if one is discarded. */
@@ -82,6 +85,7 @@ export function ListScreen<Item>({
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <VStack style={[styles.header, !startsWithTitle && styles.headerAboveRows, sidePadding]}>
