@@ -24,5 +24,7 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
   maxWorkers: 2,
+  // A worker otherwise grows past 2 GB, and then exits too slowly for Jest's 500 ms limit.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 60_000,
 };
