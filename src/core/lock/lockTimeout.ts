@@ -1,4 +1,5 @@
 const LOCK_TIMEOUT_MS = 60_000;
+const MAX_CLOCK_DIFFERENCE_MS = 500;
 
 export interface ClockReading {
   wallTime: number;
@@ -6,10 +7,13 @@ export interface ClockReading {
 }
 
 /**
- * Either clock can end the timeout: anyone can set the wall clock back, and the monotonic one can
- * pause while the device sleeps. A negative duration counts as elapsed.
+ * Anyone can set the wall clock back, and the monotonic one can pause while the device sleeps. When
+ * the two disagree, the real duration is unknown and counts as elapsed.
  */
 export function hasLockTimeoutElapsed(start: ClockReading, end: ClockReading): boolean {
-  const durationsMs = [end.wallTime - start.wallTime, end.monotonicTime - start.monotonicTime];
-  return !durationsMs.every(durationMs => durationMs >= 0 && durationMs < LOCK_TIMEOUT_MS);
+  const wallDurationMs = end.wallTime - start.wallTime;
+  const monotonicDurationMs = end.monotonicTime - start.monotonicTime;
+  const isDurationReliable =
+    Math.abs(wallDurationMs - monotonicDurationMs) <= MAX_CLOCK_DIFFERENCE_MS;
+  return !isDurationReliable || wallDurationMs < 0 || wallDurationMs >= LOCK_TIMEOUT_MS;
 }
